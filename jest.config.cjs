@@ -1,0 +1,15 @@
+const preset = require("jest-expo/jest-preset");
+
+const esmOnly = ["@noble", "@shopify/flash-list", "uuid"];
+
+module.exports = {
+  preset: "jest-expo",
+  roots: ["<rootDir>/app", "<rootDir>/core", "<rootDir>/dev"],
+  testMatch: ["**/*.test.tsx"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  testTimeout: 60_000,
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${esmOnly.join("|")}|`),
+  ),
+};
