@@ -16,10 +16,12 @@ export type GattAddress = { service: string; characteristic: string };
 
 export type GattConnection = {
   has(address: GattAddress): boolean;
+  /** Empty where the characteristic only notifies. */
   read(address: GattAddress): Promise<Uint8Array>;
   write(address: GattAddress, value: Uint8Array): Promise<void>;
   subscribe(address: GattAddress, listener: (value: Uint8Array) => void): Cancel;
   onDisconnect(listener: () => void): Cancel;
+  /** Never rejects: a link that has already dropped is as good as closed. */
   disconnect(): Promise<void>;
 };
 
