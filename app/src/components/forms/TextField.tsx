@@ -1,0 +1,194 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { use, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from "react-native";
+import type { IconName } from "#constants/icons.ts";
+import { RADIUS, TOUCH, TYPE } from "#constants/theme.ts";
+import { useTheme } from "#contexts/ThemeProvider.tsx";
+import type { IconButtonProps } from "../buttons/IconButton.tsx";
+import { pressable } from "../buttons/pressable.ts";
+import { Icon } from "../media/Icon.tsx";
+import { SheetContext } from "../sheets/SheetContext.ts";
+import { Text } from "../typography/Text.tsx";
+import { Labelled, type LabelledProps } from "./Labelled.tsx";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+const KINDS = {
+  text: {},
+  multiline: { multiline: true },
+  name: { autoCapitalize: "words", autoCorrect: false },
+  email: { ...VERBATIM, inputMode: "email", autoComplete: "email" },
+  password: { ...VERBATIM, autoComplete: "current-password" },
+  newPassword: { ...VERBATIM, autoComplete: "new-password" },
+  code: { ...VERBATIM, autoCapitalize: "characters", autoComplete: "off" },
+  verbatim: VERBATIM,
+  phone: { inputMode: "tel", autoComplete: "tel" },
+  digits: { inputMode: "numeric" },
+  // The number pads of iOS have no minus sign.
+  temperature: {
+    ...VERBATIM,
+    keyboardType: Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric",
+  },
+  search: { ...VERBATIM, role: "searchbox", enterKeyHint: "search" },
+} satisfies Record<string, TextInputProps>;
+
+type InputProps = {
+  label: string;
+  kind?: keyof typeof KINDS;
+  value: string;
+  placeholder?: string;
+  /** Inside, at the right. */
+  unit?: string;
+  icon?: IconName;
+  button?: IconButtonProps;
+  maxLength?: number;
+  autoFocus?: boolean;
+  invalid?: boolean;
+  onChange(value: string): void;
+  onBlur?(): void;
+  onSubmit?(): void;
+};
+
+/** A bare input, whose label is for screen readers alone. */
+export function Input({
+  label,
+  kind = "text",
+  unit,
+  icon,
+  button,
+  invalid,
+  onChange,
+  onBlur,
+  onSubmit,
+  ...rest
+}: InputProps): ReactNode {
+  const { t } = useTranslation();
+  const { ink, scheme, surface } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const Control = use(SheetContext) ? BottomSheetTextInput : TextInput;
+
+  const secret = kind === "password" || kind === "newPassword";
+  const reveal: IconButtonProps = {
+    icon: revealed ? "eye-off-outline" : "eye-outline",
+    label: t(revealed ? "form.hide" : "form.show"),
+    onPress: () => setRevealed(!revealed),
+  };
+  const inner = secret ? reveal : button;
+  const ring = focused ? ink.primary : surface.well;
+
+  return (
+    <View
+      style={[
+        styles.well,
+        { backgroundColor: surface.well, borderColor: invalid ? ink.danger : ring },
+      ]}
+    >
+      {icon && <Icon name={icon} tone="muted" />}
+      <Control
+        {...KINDS[kind]}
+        {...rest}
+        aria-label={label}
+        secureTextEntry={secret && !revealed}
+        keyboardAppearance={scheme}
+        placeholderTextColor={ink.muted}
+        cursorColor={ink.primary}
+        onChangeText={onChange}
+        onSubmitEditing={() => onSubmit?.()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, kind === "multiline" && styles.multiline, { color: ink.text }]}
+      />
+      {unit ? (
+        <Text variant="strong" tone="muted">
+          {unit}
+        </Text>
+      ) : null}
+      {inner && (
+        <Pressable
+          role="button"
+          aria-label={inner.label}
+          disabled={inner.disabled}
+          onPress={() => inner.onPress()}
+          style={pressable(styles.button, inner.disabled)}
+        >
+          <Icon name={inner.icon} tone={inner.tone ?? "muted"} />
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+export type TextFieldProps = LabelledProps & Omit<InputProps, "invalid">;
+
+export function TextField({ hint, error, ...input }: TextFieldProps): ReactNode {
+  return (
+    <Labelled label={input.label} hint={hint} error={error}>
+      <Input {...input} invalid={Boolean(error)} />
+    </Labelled>
+  );
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+}: Pick<InputProps, "label" | "value" | "onChange">): ReactNode {
+  const { t } = useTranslation();
+  const clear: IconButtonProps = {
+    icon: "close-circle",
+    label: t("actions.clear"),
+    onPress: () => onChange(""),
+  };
+  return (
+    <Input
+      kind="search"
+      icon="magnify"
+      label={label}
+      placeholder={label}
+      value={value}
+      onChange={onChange}
+      button={value ? clear : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  well: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: RADIUS.md,
+  },
+  // The well draws the focus ring.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH.min,
+    padding: 0,
+    fontSize: TYPE.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  multiline: { minHeight: 2 * TOUCH.min, paddingVertical: 12, textAlignVertical: "top" },
+  button: {
+    width: TOUCH.min,
+    height: TOUCH.min,
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: -14,
+  },
+});

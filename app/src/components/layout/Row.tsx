@@ -1,0 +1,127 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import type { IconName } from "#constants/icons.ts";
+import { GUTTER, RADIUS, TOUCH, type Ink, type Tone } from "#constants/theme.ts";
+import { useTheme } from "#contexts/ThemeProvider.tsx";
+import { pressable } from "../buttons/pressable.ts";
+import { Icon, IconTile } from "../media/Icon.tsx";
+import { Text } from "../typography/Text.tsx";
+import { Inline, Stack } from "./Stack.tsx";
+
+type RowProps = {
+  icon?: IconName;
+  tone?: Tone;
+  /** In the icon tile's place, such as a photo. */
+  leading?: ReactNode;
+  title: string;
+  caption?: string;
+  value?: string;
+  valueTone?: Ink;
+  /** Under the value, such as its time. */
+  detail?: string;
+  struck?: boolean;
+  /** At the right, outside the part that is pressed, so it may hold buttons. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  /** Under the caption, such as badges. */
+  children?: ReactNode;
+};
+
+export function Row({
+  icon,
+  tone,
+  leading,
+  title,
+  caption,
+  value,
+  valueTone,
+  detail,
+  struck,
+  trailing,
+  onPress,
+  children,
+}: RowProps): ReactNode {
+  const { surface } = useTheme();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Stack gap={2} grow>
+        <Text variant="strong" struck={struck}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="note" tone="muted">
+            {caption}
+          </Text>
+        ) : null}
+        {children ? (
+          <Inline gap={4} wrap>
+            {children}
+          </Inline>
+        ) : null}
+      </Stack>
+      {value || detail ? (
+        <View style={styles.figures}>
+          {value ? (
+            <Text variant="strong" tone={valueTone} align="right" struck={struck} tabular>
+              {value}
+            </Text>
+          ) : null}
+          {detail ? (
+            <Text variant="note" tone="muted" align="right">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+      {onPress && !value && !trailing && <Icon name="chevron-right" tone="muted" />}
+    </>
+  );
+  return (
+    <View style={[styles.card, { backgroundColor: surface.card }]}>
+      {onPress ? (
+        <Pressable role="button" onPress={() => onPress()} style={pressable(styles.body)}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+type DetailProps = { label: string; value: string; tone?: Ink };
+
+/** One line of a card that lists facts. */
+export function Detail({ label, value, tone }: DetailProps): ReactNode {
+  return (
+    <Inline gap={16} align="start" justify="between">
+      <Text tone="muted">{label}</Text>
+      <Text variant="strong" tone={tone} align="right">
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", borderRadius: RADIUS.lg },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: TOUCH.main,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+  figures: { maxWidth: "40%", gap: 2 },
+  trailing: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: -8,
+    paddingRight: 12,
+    paddingVertical: 8,
+  },
+});

@@ -1,0 +1,15 @@
+export { account } from "./account.ts";
+export { alerts } from "./alerts.ts";
+export { catalog } from "./catalog.ts";
+export { common } from "./common.ts";
+export { correction } from "./correction.ts";
+export { home } from "./home.ts";
+export { logs } from "./logs.ts";
+export { reports } from "./reports.ts";
+export { setup } from "./setup.ts";
+export { support } from "./support.ts";
+export { sync } from "./sync.ts";
+export { teach } from "./teach.ts";
+export { team } from "./team.ts";
+export { temping } from "./temping.ts";
+export { thermometer } from "./thermometer.ts";

@@ -1,0 +1,5 @@
+import type { support as en } from "../en/support.ts";
+
+export const support: typeof en = {
+  reasons: {},
+};

@@ -1,0 +1,5 @@
+import type { temping as en } from "../en/temping.ts";
+
+export const temping: typeof en = {
+  reasons: {},
+};

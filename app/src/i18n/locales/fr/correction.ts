@@ -1,0 +1,5 @@
+import type { correction as en } from "../en/correction.ts";
+
+export const correction: typeof en = {
+  reasons: {},
+};

@@ -1,0 +1,5 @@
+import type { teach as en } from "../en/teach.ts";
+
+export const teach: typeof en = {
+  reasons: {},
+};

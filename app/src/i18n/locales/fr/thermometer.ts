@@ -1,0 +1,5 @@
+import type { thermometer as en } from "../en/thermometer.ts";
+
+export const thermometer: typeof en = {
+  reasons: {},
+};

@@ -1,0 +1,3 @@
+export { CallBackScreen } from "./CallBackScreen.tsx";
+
+export type CallBackParams = undefined;

@@ -1,0 +1,3 @@
+export { CatalogScreen } from "./CatalogScreen.tsx";
+
+export type CatalogParams = { areaId: string } | undefined;

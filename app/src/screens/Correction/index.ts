@@ -1,0 +1,3 @@
+export { CorrectionScreen } from "./CorrectionScreen.tsx";
+
+export type CorrectionParams = { readingId: string };

@@ -1,0 +1,3 @@
+export { DevicesScreen } from "./DevicesScreen.tsx";
+
+export type DevicesParams = undefined;

@@ -1,0 +1,3 @@
+export { HomeScreen } from "./HomeScreen.tsx";
+
+export type HomeParams = undefined;

@@ -1,0 +1,3 @@
+export { JoinRestaurantScreen } from "./JoinRestaurantScreen.tsx";
+
+export type JoinRestaurantParams = undefined;

@@ -1,0 +1,3 @@
+export { LogsScreen } from "./LogsScreen.tsx";
+
+export type LogsParams = undefined;

@@ -1,0 +1,3 @@
+export { NewRestaurantScreen } from "./NewRestaurantScreen.tsx";
+
+export type NewRestaurantParams = undefined;

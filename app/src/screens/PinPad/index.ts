@@ -1,0 +1,3 @@
+export { PinPadScreen } from "./PinPadScreen.tsx";
+
+export type PinPadParams = undefined;

@@ -1,0 +1,3 @@
+export { ReadingScreen } from "./ReadingScreen.tsx";
+
+export type ReadingParams = { readingId: string };

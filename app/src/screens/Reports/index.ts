@@ -1,0 +1,3 @@
+export { ReportsScreen } from "./ReportsScreen.tsx";
+
+export type ReportsParams = undefined;

@@ -1,0 +1,3 @@
+export { ResetPasswordScreen } from "./ResetPasswordScreen.tsx";
+
+export type ResetPasswordParams = undefined;

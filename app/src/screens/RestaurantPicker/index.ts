@@ -1,0 +1,3 @@
+export { RestaurantPickerScreen } from "./RestaurantPickerScreen.tsx";
+
+export type RestaurantPickerParams = undefined;

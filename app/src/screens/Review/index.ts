@@ -1,0 +1,3 @@
+export { ReviewScreen } from "./ReviewScreen.tsx";
+
+export type ReviewParams = undefined;

@@ -1,0 +1,3 @@
+export { SettingsScreen } from "./SettingsScreen.tsx";
+
+export type SettingsParams = undefined;

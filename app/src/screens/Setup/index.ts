@@ -1,0 +1,3 @@
+export { SetupScreen } from "./SetupScreen.tsx";
+
+export type SetupParams = { addArea: true } | undefined;

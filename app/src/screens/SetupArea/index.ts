@@ -1,0 +1,3 @@
+export { SetupAreaScreen } from "./SetupAreaScreen.tsx";
+
+export type SetupAreaParams = { areaId: string };

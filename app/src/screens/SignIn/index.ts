@@ -1,0 +1,3 @@
+export { SignInScreen } from "./SignInScreen.tsx";
+
+export type SignInParams = undefined;

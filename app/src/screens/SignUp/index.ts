@@ -1,0 +1,3 @@
+export { SignUpScreen } from "./SignUpScreen.tsx";
+
+export type SignUpParams = undefined;

@@ -1,0 +1,3 @@
+export { SummaryScreen } from "./SummaryScreen.tsx";
+
+export type SummaryParams = { sessionId: string };

@@ -1,0 +1,3 @@
+export { SupportScreen } from "./SupportScreen.tsx";
+
+export type SupportParams = { threadId: string } | undefined;

@@ -1,0 +1,3 @@
+export { SupportInboxScreen } from "./SupportInboxScreen.tsx";
+
+export type SupportInboxParams = undefined;

@@ -1,0 +1,3 @@
+export { SyncQueueScreen } from "./SyncQueueScreen.tsx";
+
+export type SyncQueueParams = undefined;

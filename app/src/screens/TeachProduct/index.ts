@@ -1,0 +1,3 @@
+export { TeachProductScreen } from "./TeachProductScreen.tsx";
+
+export type TeachProductParams = { productId: string };

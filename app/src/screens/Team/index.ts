@@ -1,0 +1,3 @@
+export { TeamScreen } from "./TeamScreen.tsx";
+
+export type TeamParams = { invite: true } | undefined;

@@ -1,0 +1,3 @@
+export { TempingScreen } from "./TempingScreen.tsx";
+
+export type TempingParams = { sessionId: string };

@@ -1,0 +1,3 @@
+export { ThermometerScreen } from "./ThermometerScreen.tsx";
+
+export type ThermometerParams = undefined;
