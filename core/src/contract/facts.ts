@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { entrySchema } from "../facts/entry.ts";
 import { factSchema, factSchemas, photoKeySchema } from "../facts/fact.ts";
-import { REFUSALS, type Refusal } from "../facts/refusals.ts";
+import { REFUSALS, refusalSchema, type Refusal } from "../facts/refusals.ts";
 import { idSchema, noteSchema } from "../primitives.ts";
 import { setupSchema } from "../setup/setup.ts";
 import { loggedReadingSchema } from "../state/loggedReading.ts";
@@ -36,10 +36,13 @@ const author = { authorId: idSchema.optional() };
 const inSessionPath = { kind: true, sessionId: true } as const;
 const inReadingPath = { ...inSessionPath, readingId: true } as const;
 
+export const holdReasonSchema = z.enum(["author_removed", "device_unlinked", "follows_held"]);
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+
 const setAsideSchema = z.object({
   fact: factSchema,
   standing: z.enum(["held", "refused"]),
-  reason: z.string(),
+  reason: z.union([holdReasonSchema, refusalSchema]),
   authorName: z.string(),
   deviceName: z.string().nullable(),
   receivedAt: instantSchema,
@@ -51,6 +54,7 @@ export const factEndpoints = {
     method: "post",
     path: "/media",
     summary: "Store a photo; the same bytes give the same key",
+    callers: "userOrDevice",
     upload: { file: "photo", maxBytes: MAX_PHOTO_BYTES },
     response: z.object({ photoKey: photoKeySchema }),
   },
@@ -58,6 +62,7 @@ export const factEndpoints = {
     method: "post",
     path: "/devices/{id}/pairings",
     summary: "Record that a device was paired with a thermometer",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.pairing
       .omit({ kind: true, deviceId: true, at: true })
@@ -68,6 +73,7 @@ export const factEndpoints = {
     method: "post",
     path: "/sessions/{id}/start",
     summary: "Open a scheduled session, or begin an extra check under a new id",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.start.omit(inSessionPath).extend(author),
     response: receiptOnly,
@@ -76,6 +82,7 @@ export const factEndpoints = {
     method: "post",
     path: "/readings",
     summary: "Log a temperature",
+    callers: "userOrDevice",
     body: factSchemas.reading
       .omit({ kind: true, at: true })
       .extend({ ...author, capturedAt: instantSchema }),
@@ -85,6 +92,7 @@ export const factEndpoints = {
     method: "post",
     path: "/readings/{id}/steps",
     summary: "Tick a corrective step",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.step.omit(inReadingPath).extend(author),
     response: receiptOnly,
@@ -93,6 +101,7 @@ export const factEndpoints = {
     method: "post",
     path: "/readings/{id}/batch",
     summary: "Say whether failed food is the batch that was reheated earlier",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.batch.omit(inReadingPath).extend(author),
     response: receiptOnly,
@@ -101,6 +110,7 @@ export const factEndpoints = {
     method: "post",
     path: "/readings/{id}/discard",
     summary: "Confirm that failed food was thrown out or refused",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.discard.omit(inReadingPath).extend(author),
     response: receiptOnly,
@@ -109,6 +119,7 @@ export const factEndpoints = {
     method: "post",
     path: "/sessions/{id}/off-line",
     summary: "Take products off the line",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.off_line.omit(inSessionPath).extend(author),
     response: receiptOnly,
@@ -117,6 +128,7 @@ export const factEndpoints = {
     method: "post",
     path: "/sessions/{id}/submit",
     summary: "Submit a session",
+    callers: "userOrDevice",
     params: idParamsSchema,
     body: factSchemas.submit
       .omit({ ...inSessionPath, at: true })
@@ -149,6 +161,7 @@ export const factEndpoints = {
     method: "get",
     path: "/restaurants/{id}/changes",
     summary: "The recent entries after a cursor, and the setup if it has changed",
+    callers: "userOrDevice",
     params: idParamsSchema,
     query: z.object({
       cursor: z.coerce.number<number>().int().nonnegative().default(0),

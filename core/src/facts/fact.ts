@@ -28,7 +28,7 @@ const envelopeSchema = z.object({
   deviceId: orNull(idSchema),
   /** Its place in its device's queue, which no change of clock can disturb. */
   sequence: orNull(z.int32().positive()),
-  /** The setup that its author worked under. Null means the one in force at `at`. */
+  /** The setup that its author worked under. Null means the latest. */
   setupVersion: orNull(z.int32().positive()),
   clock: orNull(clockEvidenceSchema),
 });

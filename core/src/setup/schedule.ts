@@ -33,6 +33,11 @@ export function scheduledSessionId(areaId: string, date: LocalDate, time: TimeOf
   return uuidFromName(`${areaId}/${date}/${time}`, SESSION_NAMESPACE);
 }
 
+/** Derived ids are version 5 UUIDs, and random ones never are. */
+export function isScheduledSessionId(id: string): boolean {
+  return id[14] === "5";
+}
+
 export function opensAt(session: { dueAt: Instant }): Instant {
   return minutesAfter(session.dueAt, -OPENS_EARLY_MIN);
 }

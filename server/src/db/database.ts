@@ -1,0 +1,94 @@
+import pg from "pg";
+import type { Logger } from "pino";
+
+/** Rows come back with camelCase keys, timestamps as `Instant`s and dates as `LocalDate`s. */
+export type Sql = {
+  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  first<Row>(text: string, values?: unknown[]): Promise<Row | undefined>;
+  /** For a statement that always gives a row. */
+  one<Row>(text: string, values?: unknown[]): Promise<Row>;
+  /** Gives the number of rows affected. */
+  run(text: string, values?: unknown[]): Promise<number>;
+};
+
+export type Transaction = Sql & { afterCommit(effect: () => void): void };
+
+export type Database = Sql & {
+  pool: pg.Pool;
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+};
+
+const { builtins } = pg.types;
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+
+const statementNames = new Map<string, string>();
+
+/** Named statements are planned once per connection. So a text must never have a value in it. */
+function statementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+function camelCase(column: string): string {
+  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+}
+
+function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
+  const query = (text: string, values: unknown[] = []) =>
+    client.query({ name: statementName(text), text, values, rowMode: "array" });
+
+  async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+    const result = await query(text, values);
+    const keys = result.fields.map((field) => camelCase(field.name));
+    return result.rows.map((row) => Object.fromEntries(keys.map((key, i) => [key, row[i]])) as Row);
+  }
+
+  return {
+    rows,
+    first: async <Row>(text: string, values?: unknown[]) => (await rows<Row>(text, values))[0],
+    async one<Row>(text: string, values?: unknown[]) {
+      const [row] = await rows<Row>(text, values);
+      if (row === undefined) throw new Error(`Expected a row from: ${text}`);
+      return row;
+    },
+    run: async (text, values) => (await query(text, values)).rowCount ?? 0,
+  };
+}
+
+export function openDatabase(url: string, log: Logger): Database {
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  // Unheard, a dropped connection would end the process. The pool opens another when it needs one.
+  const noteLoss = (err: Error) => log.warn({ cause: err.message }, "Lost a database connection");
+  pool.on("connect", (client) => client.on("error", noteLoss));
+  pool.on("error", () => {});
+
+  async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const effects: (() => void)[] = [];
+    let result: Result;
+    try {
+      await client.query("begin");
+      result = await work({ ...sqlOver(client), afterCommit: (effect) => effects.push(effect) });
+      await client.query("commit");
+    } catch (error) {
+      await client.query("rollback").then(() => client.release(), client.release);
+      throw error;
+    }
+    client.release();
+    for (const effect of effects) effect();
+    return result;
+  }
+
+  return { ...sqlOver(pool), pool, transaction, close: () => pool.end() };
+}
+
+export function violatesUnique(error: unknown): error is pg.DatabaseError {
+  return error instanceof pg.DatabaseError && error.code === "23505";
+}

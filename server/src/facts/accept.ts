@@ -1,0 +1,140 @@
+import {
+  judge,
+  type Entry,
+  type Instant,
+  type Judgement,
+  type Receipt,
+  type Refusal,
+} from "@holdline/core";
+import { violatesUnique, type Transaction } from "#db/database.ts";
+import { setupVersion } from "#db/setupSnapshots.ts";
+import { RESTAURANT_CHANGED } from "#db/signals.ts";
+import type { EntryListener } from "#features/feature.ts";
+import { areaDayLog } from "#features/sessions/queries.ts";
+import { storeState } from "#features/sessions/storedState.ts";
+import { ApiError, found } from "#http/ApiError.ts";
+import type { Base } from "#http/base.ts";
+import type { Caller } from "#http/caller.ts";
+import { checkAuthority, reasonToHold } from "./authority.ts";
+import { backgroundOf, type Background } from "./background.ts";
+import { digestOf } from "./digest.ts";
+import { locate, type Place } from "./locate.ts";
+import { appendEntry } from "./queries.ts";
+import { holdsWorkOn, setAside, type Delivery } from "./setAside.ts";
+
+export type FactParts = Base & { entryListeners: EntryListener[] };
+
+/** A refusal is an outcome, not an error: it is committed, so that a replay gets the same one. */
+type Outcome = Judgement | { heldSince: Instant };
+
+/** Refusals that may only mean that the facts before this one are being held. */
+const FOR_WANT_OF_OTHERS: (Refusal | null)[] = ["session_incomplete", "unknown_reading"];
+
+/** Stores a fact exactly once, and answers every delivery of it in the same way. */
+export async function acceptFact(
+  parts: FactParts,
+  caller: Caller,
+  delivery: Delivery,
+): Promise<Receipt> {
+  const factId = delivery.fact.id;
+  const outcome = await parts.db
+    .transaction((tx) => receive(parts, tx, caller, delivery))
+    .catch((error: unknown) => {
+      // Only two restaurants' facts can race for one id; within one, the lock makes them take turns.
+      throw violatesUnique(error) && error.table?.endsWith("facts")
+        ? new ApiError("id_taken")
+        : error;
+    });
+
+  if ("heldSince" in outcome)
+    return { factId, standing: "held", receivedAt: outcome.heldSince, entry: null };
+  if (outcome.refusal) throw new ApiError(outcome.refusal);
+  return {
+    factId,
+    standing: "accepted",
+    receivedAt: found(outcome.entry.receivedAt),
+    entry: outcome.entry,
+  };
+}
+
+/** Judges a held fact that a manager vouches for, as of its first arrival. */
+export function releaseFact(parts: FactParts, delivery: Delivery): Promise<void> {
+  return parts.db.transaction(async (tx) => {
+    const place = await locate(tx, delivery.fact);
+    const background = await backgroundOf(tx, delivery.fact, place.session.restaurantId);
+    if (priorJudgement(background)) return;
+    const hearing = { ...delivery, ...place, background, log: await areaDayLog(tx, place.session) };
+    await record(parts, tx, hearing, await hear(tx, hearing));
+  });
+}
+
+async function receive(
+  parts: FactParts,
+  tx: Transaction,
+  caller: Caller,
+  delivery: Delivery,
+): Promise<Outcome> {
+  const { fact, arrival } = delivery;
+  const place = await locate(tx, fact);
+  const { restaurantId } = place.session;
+  const background = await backgroundOf(tx, fact, restaurantId);
+  checkAuthority(fact, caller, restaurantId, background);
+
+  if (background.priorDigest !== null) {
+    if (background.priorDigest !== digestOf(fact)) throw new ApiError("id_taken");
+    return priorJudgement(background) ?? { heldSince: found(background.heldSince) };
+  }
+
+  const hearing = { ...delivery, ...place, background, log: await areaDayLog(tx, place.session) };
+  const judgement = await hear(tx, hearing);
+  const followsHeld =
+    FOR_WANT_OF_OTHERS.includes(judgement.refusal) && (await holdsWorkOn(tx, restaurantId, fact));
+  const reason = reasonToHold(background) ?? (followsHeld ? "follows_held" : null);
+  if (reason) {
+    await setAside(tx, restaurantId, delivery, { standing: "held", reason });
+    return { heldSince: arrival.receivedAt };
+  }
+  await record(parts, tx, hearing, judgement);
+  return judgement;
+}
+
+function priorJudgement({ priorEntry, priorRefusal }: Background): Judgement | null {
+  if (priorRefusal) return { refusal: priorRefusal, entry: null };
+  return priorEntry && { refusal: null, entry: priorEntry };
+}
+
+type Hearing = Delivery & Place & { background: Background; log: Entry[] };
+
+async function hear(tx: Transaction, hearing: Hearing): Promise<Judgement> {
+  const { fact, arrival, session, namedSetup, background, log } = hearing;
+  if (namedSetup === null) throw new ApiError("unknown_setup_version");
+  const versionInForce = Math.max(namedSetup.version, background.versionInForce ?? 0);
+  return judge(fact, {
+    setup: namedSetup,
+    setupInForce: await setupVersion(tx, session.restaurantId, versionInForce),
+    session,
+    log,
+    authorName: found(background.authorName),
+    pairedSerial: background.pairedSerial,
+    photo: background.photo,
+    arrival,
+  });
+}
+
+async function record(
+  parts: FactParts,
+  tx: Transaction,
+  hearing: Hearing,
+  { refusal, entry }: Judgement,
+): Promise<void> {
+  const { fact, session, latestSetup: setup } = hearing;
+  if (refusal)
+    await setAside(tx, session.restaurantId, hearing, { standing: "refused", reason: refusal });
+  if (!entry) return;
+
+  const now = parts.clock.now();
+  await appendEntry(tx, entry, digestOf(fact));
+  const state = await storeState(tx, session, setup, [...hearing.log, entry], now);
+  for (const listener of parts.entryListeners) await listener(tx, { entry, state, setup, now });
+  tx.afterCommit(() => parts.signals.send(RESTAURANT_CHANGED, session.restaurantId));
+}

@@ -1,0 +1,6 @@
+import type { Feature } from "#features/feature.ts";
+import type { Base } from "#http/base.ts";
+
+export async function posFeature(_parts: Base): Promise<Feature> {
+  return { routes: [] };
+}

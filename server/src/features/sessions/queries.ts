@@ -1,0 +1,88 @@
+import {
+  statusAt,
+  type Entry,
+  type Instant,
+  type LocalDate,
+  type Session,
+  type SessionSummary,
+} from "@holdline/core";
+import type { Sql } from "#db/database.ts";
+
+type StoredState = Pick<
+  SessionSummary,
+  | "startedAt"
+  | "submittedAt"
+  | "submittedBy"
+  | "syncedAt"
+  | "onTimeByDeviceClock"
+  | "heldUpByRetemp"
+  | "signedOffAt"
+  | "signedOffBy"
+>;
+export type SessionRow = Session & StoredState & { restaurantId: string };
+
+export const UNTOUCHED: StoredState = {
+  startedAt: null,
+  submittedAt: null,
+  submittedBy: null,
+  syncedAt: null,
+  onTimeByDeviceClock: false,
+  heldUpByRetemp: false,
+  signedOffAt: null,
+  signedOffBy: null,
+};
+
+const COLUMNS = `id, restaurant_id, area_id, date, due_at, deadline, formerly, started_at,
+  submitted_at, submitted_by, synced_at, on_time_by_device_clock, held_up_by_retemp,
+  signed_off_at, signed_off_by`;
+
+export function summarize(
+  { formerly, ...row }: Session & StoredState,
+  now: Instant,
+): SessionSummary {
+  const { status, late } = statusAt(row, now);
+  const heldUpByRetemp = row.heldUpByRetemp && (late || status === "missed");
+  return { ...row, status, late, heldUpByRetemp, formerIds: formerly.map(({ id }) => id) };
+}
+
+/** Soonest first. An extra check that holds no reading isn't worth listing. */
+export function sessionRows(
+  sql: Sql,
+  restaurantIds: string[],
+  first: LocalDate,
+  last: LocalDate,
+): Promise<SessionRow[]> {
+  return sql.rows(
+    `select ${COLUMNS} from sessions
+     where restaurant_id = any($1) and date between $2 and $3
+       and (due_at is not null or items_done > 0 or submitted_at is not null)
+     order by coalesce(due_at, started_at), id`,
+    [restaurantIds, first, last],
+  );
+}
+
+const BY_ANY_ID = `select ${COLUMNS} from sessions
+  where id = coalesce((select session_id from former_sessions where id = $1), $1)`;
+
+export function findSession(sql: Sql, id: string): Promise<SessionRow | undefined> {
+  return sql.first(BY_ANY_ID, [id]);
+}
+
+/** Keeps the sweep from calling a session missed while its submit is being stored. */
+export function lockSession(sql: Sql, id: string): Promise<SessionRow | undefined> {
+  return sql.first(`${BY_ANY_ID} for no key update`, [id]);
+}
+
+export type AreaDay = { restaurantId: string; areaId: string; date: LocalDate };
+
+/** All that core needs to derive the state of an area's sessions and corrections on one date. */
+export async function areaDayLog(
+  sql: Sql,
+  { restaurantId, areaId, date }: AreaDay,
+): Promise<Entry[]> {
+  const rows = await sql.rows<{ entry: Entry }>(
+    "select entry from facts where restaurant_id = $1 and date = $2 and area_id = $3",
+    [restaurantId, date, areaId],
+  );
+  return rows.map(({ entry }) => entry);
+}

@@ -1,0 +1,24 @@
+import type { SignInMethod } from "@holdline/core";
+
+export type UserCaller = {
+  kind: "user";
+  userId: string;
+  method: SignInMethod;
+  /** The device that they signed in on, if they named one. */
+  deviceId: string | null;
+  /** A PIN opens only the restaurant that its device is linked to. Null after a password. */
+  onlyRestaurantId: string | null;
+};
+export type DeviceCaller = { kind: "device"; deviceId: string };
+export type Caller = UserCaller | DeviceCaller;
+
+export type HttpEnv = {
+  Variables: {
+    /** Checks the bearer token. Rejects with `unauthenticated`. */
+    identify(): Promise<Caller>;
+  };
+};
+
+export function idOf(caller: Caller): string {
+  return caller.kind === "user" ? caller.userId : caller.deviceId;
+}
