@@ -152,7 +152,7 @@ function checkOther(
         : "unknown_product";
     })
     .with({ kind: "submit" }, (submit) => {
-      const { complete } = sessionState(session, setup, knownTo(submit, log), now);
+      const { complete } = sessionState(session, setup, knownTo(submit, circumstances), now);
       return complete ? null : "session_incomplete";
     })
     .with({ kind: "sign_off" }, () => {
@@ -171,12 +171,15 @@ function checkOther(
 }
 
 /** The log as the submitting phone saw it: its own facts, and those that it names. */
-function knownTo({ knownIds, deviceId }: Fact<"submit">, log: readonly Entry[]): readonly Entry[] {
-  if (knownIds === null) return log;
-  const known = new Set(knownIds);
-  return log.filter(
-    (entry) => known.has(entry.id) || (deviceId !== null && entry.deviceId === deviceId),
-  );
+function knownTo(submit: Fact<"submit">, { log, arrival }: Circumstances): readonly Entry[] {
+  if (submit.knownIds === null) return log;
+  const known = new Set(submit.knownIds);
+  // A phone whose clock is wrong took its own times at face value. Its submit is flagged instead.
+  const atFaceValue = isTimeUnverified(submit, arrival) && { timeUnverified: false };
+  return log.flatMap((entry) => {
+    if (entry.deviceId && entry.deviceId === submit.deviceId) return { ...entry, ...atFaceValue };
+    return known.has(entry.id) ? entry : [];
+  });
 }
 
 function checkAboutReading(
