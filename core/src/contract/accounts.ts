@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pinSchema } from "../pin.ts";
 import { idSchema, localeSchema, nameSchema } from "../primitives.ts";
 import { roleSchema, signInMethodSchema } from "../roles.ts";
 import { emptySchema } from "./common.ts";
@@ -6,7 +7,9 @@ import type { Endpoint, Problems } from "./endpoint.ts";
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const passwordSchema = z.string().min(8).max(200);
-export const pinSchema = z.string().regex(/^\d{4}$/);
+/** A one-time code as typed. The server forgives letter case, spaces and dashes. */
+export const typedCodeSchema = z.string().trim().min(1).max(40);
+const typedPasswordSchema = z.string().min(1).max(200);
 
 export const userSchema = z.object({
   id: idSchema,
@@ -58,7 +61,7 @@ export const accountEndpoints = {
     path: "/auth/login",
     summary: "Sign in with a password",
     callers: "anyone",
-    body: z.object({ email: emailSchema, password: z.string().min(1).max(200), ...onDevice }),
+    body: z.object({ email: emailSchema, password: typedPasswordSchema, ...onDevice }),
     response: signInSchema,
   },
   signInWithPin: {
@@ -89,10 +92,40 @@ export const accountEndpoints = {
     summary: "The user and their memberships",
     response: accountSchema,
   },
+  updateProfile: {
+    method: "patch",
+    path: "/me",
+    summary: "Change one's language or, after a password sign-in, one's name",
+    body: z.object({ name: nameSchema, locale: localeSchema }).partial(),
+    response: accountSchema,
+  },
+  changePassword: {
+    method: "post",
+    path: "/me/password",
+    summary: "Change one's password, which ends one's other password sign-ins",
+    body: z.object({ currentPassword: typedPasswordSchema, newPassword: passwordSchema }),
+    response: emptySchema,
+  },
+  resetPassword: {
+    method: "post",
+    path: "/auth/reset",
+    summary: "Set a new password with the operator's one-time code, and sign in",
+    callers: "anyone",
+    body: z.object({
+      email: emailSchema,
+      code: typedCodeSchema,
+      password: passwordSchema,
+      ...onDevice,
+    }),
+    response: signInSchema,
+  },
 } as const satisfies Record<string, Endpoint>;
 
 export const accountProblems = {
   wrong_credentials: { status: 401, message: "Wrong email or password." },
   wrong_pin: { status: 401, message: "Wrong PIN." },
+  pin_locked: { status: 429, message: "Too many wrong PINs. Wait, or have a manager sign in." },
+  wrong_password: { status: 422, message: "That is not your current password." },
+  wrong_reset_code: { status: 401, message: "Wrong email or code, or the code has expired." },
   email_taken: { status: 409, message: "This email already has an account." },
 } as const satisfies Problems;
