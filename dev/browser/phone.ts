@@ -1,0 +1,133 @@
+import type { Platform } from "@holdline/app/src/platform/index.ts";
+import { openDatabase } from "@holdline/app/src/platform/native/database.ts";
+import { system as realSystem } from "@holdline/app/src/platform/native/system.ts";
+import type { System } from "@holdline/app/src/platform/system.ts";
+import { savePairing } from "@holdline/app/src/services/thermometer/pairing.ts";
+import { createStore } from "zustand/vanilla";
+import { createSimulatedBluetooth, createSimulatedThermometer } from "../bluetooth/index.ts";
+import { installCamera } from "./camera.ts";
+import { followDevClock } from "./clock.ts";
+import { SERIALS, type PhoneControls, type PhoneDials, type PhoneStatus } from "./controls.ts";
+import { createDocuments } from "./documents.ts";
+import { createKeychain } from "./keychain.ts";
+import { MomentPicker } from "./MomentPicker.tsx";
+import { createNetwork } from "./network.ts";
+import { createNotifications } from "./notifications.ts";
+import { createPhotos } from "./photos.ts";
+import { remember } from "./remember.ts";
+
+const RING_CHECK_MS = 500;
+
+const NEW_PHONE: PhoneDials = {
+  airplane: false,
+  cameraAllowed: true,
+  cameraView: null,
+  diskFull: false,
+  clockErrorMs: 0,
+};
+
+/** The page is opened as `/?api=URL`, with `&paired` for a phone that has its thermometer. */
+function readLaunchOptions(): { apiUrl: string; paired: boolean } {
+  const options = remember(
+    "launch",
+    createStore<Partial<Record<string, string>>>(() => ({})),
+  );
+  options.setState(Object.fromEntries(new URLSearchParams(location.search)));
+  const { api, paired } = options.getState();
+  if (!api) throw new Error("Open the app from the address that `npm run dev` prints");
+  return { apiUrl: api, paired: paired !== undefined };
+}
+
+export async function createBrowserPhone(): Promise<{
+  platform: Platform;
+  controls: PhoneControls;
+}> {
+  const { apiUrl, paired } = readLaunchOptions();
+  const dials = remember(
+    "dials",
+    createStore(() => NEW_PHONE),
+  );
+  const seen: Pick<PhoneStatus, "shared" | "haptics" | "settingsOpened"> = {
+    shared: [],
+    haptics: [],
+    settingsOpened: 0,
+  };
+
+  const clock = await followDevClock(apiUrl);
+  const system: System = {
+    ...realSystem,
+    now: () => clock.now() + dials.getState().clockErrorMs,
+    openSettings: async () => void seen.settingsOpened++,
+  };
+  const network = createNetwork(apiUrl, dials);
+  const notifications = createNotifications(system.now);
+  setInterval(notifications.ringWhatIsDue, RING_CHECK_MS);
+
+  const infrared = createSimulatedThermometer({
+    profile: "blueTherm",
+    serial: SERIALS.blueTherm,
+    system,
+  });
+  const standard = createSimulatedThermometer({
+    profile: "health",
+    serial: SERIALS.health,
+    system,
+  });
+  const bluetooth = createSimulatedBluetooth([infrared, standard]);
+  infrared.store.subscribe((state) => standard.store.setState(state));
+  remember("thermometer", infrared.store);
+  remember("bluetooth", bluetooth.store);
+
+  const pointCameraAt = installCamera(dials);
+  // The webcam may have been refused since, or the picture's server stopped.
+  pointCameraAt(dials.getState().cameraView).catch(() => dials.setState({ cameraView: null }));
+
+  const platform: Platform = {
+    apiUrl,
+    system,
+    network,
+    openDatabase,
+    bluetooth,
+    notifications,
+    keychain: createKeychain(async (keychain) => {
+      const { peripheralId, serial, name } = infrared;
+      if (paired) await savePairing(keychain, { peripheralId, serial, name, recorded: false });
+    }),
+    photos: await createPhotos(dials),
+    documents: createDocuments((document) => seen.shared.push(document)),
+    ui: { MomentPicker, haptic: (kind) => seen.haptics.push(kind), keepAwake: () => () => {} },
+  };
+
+  const controls: PhoneControls = {
+    status: () => ({
+      ...seen,
+      dials: dials.getState(),
+      thermometer: infrared.store.getState(),
+      bluetooth: bluetooth.store.getState().state,
+      notifications: notifications.store.getState(),
+    }),
+    async setDials(change) {
+      if (change.cameraView !== undefined) await pointCameraAt(change.cameraView);
+      dials.setState(change);
+    },
+    setThermometer: (change) => infrared.store.setState(change),
+    pressThermometerButton: () => [infrared, standard].forEach((one) => one.pressButton()),
+    setBluetooth: (state) => bluetooth.store.setState({ state }),
+    setNotificationPermission: (permission) => notifications.store.setState({ permission }),
+    tapNotification(id) {
+      notifications.tap(id);
+      notifications.reportTap();
+    },
+    tapNotificationWhileClosed: notifications.tap,
+    async beginTimeTravel(to) {
+      await network.hold();
+      clock.jumpAhead(to);
+    },
+    async finishTimeTravel() {
+      await clock.rejoinServer().finally(network.release);
+      notifications.ringWhatIsDue();
+    },
+  };
+
+  return { platform, controls };
+}

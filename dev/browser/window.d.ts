@@ -1,0 +1,7 @@
+import type { PhoneControls } from "./controls.ts";
+
+declare global {
+  interface Window {
+    phone: PhoneControls;
+  }
+}
