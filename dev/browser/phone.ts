@@ -10,6 +10,7 @@ import { followDevClock } from "./clock.ts";
 import { SERIALS, type PhoneControls, type PhoneDials, type PhoneStatus } from "./controls.ts";
 import { createDocuments } from "./documents.ts";
 import { createKeychain } from "./keychain.ts";
+import { prepareLaunch } from "./launch.ts";
 import { MomentPicker } from "./MomentPicker.tsx";
 import { createNetwork } from "./network.ts";
 import { createNotifications } from "./notifications.ts";
@@ -18,34 +19,21 @@ import { remember } from "./remember.ts";
 
 const RING_CHECK_MS = 500;
 
-const NEW_PHONE: PhoneDials = {
+const NEW_PHONE = {
   airplane: false,
   cameraAllowed: true,
-  cameraView: null,
   diskFull: false,
   clockErrorMs: 0,
 };
-
-/** The page is opened as `/?api=URL`, with `&paired` for a phone that has its thermometer. */
-function readLaunchOptions(): { apiUrl: string; paired: boolean } {
-  const options = remember(
-    "launch",
-    createStore<Partial<Record<string, string>>>(() => ({})),
-  );
-  options.setState(Object.fromEntries(new URLSearchParams(location.search)));
-  const { api, paired } = options.getState();
-  if (!api) throw new Error("Open the app from the address that `npm run dev` prints");
-  return { apiUrl: api, paired: paired !== undefined };
-}
 
 export async function createBrowserPhone(): Promise<{
   platform: Platform;
   controls: PhoneControls;
 }> {
-  const { apiUrl, paired } = readLaunchOptions();
+  const { apiUrl, paired, cameraView } = await prepareLaunch();
   const dials = remember(
     "dials",
-    createStore(() => NEW_PHONE),
+    createStore<PhoneDials>(() => ({ ...NEW_PHONE, cameraView })),
   );
   const seen: Pick<PhoneStatus, "shared" | "haptics" | "settingsOpened"> = {
     shared: [],

@@ -1,0 +1,92 @@
+import type { ExpoConfig } from "expo/config";
+
+const BUNDLE_ID = "app.holdline.mobile";
+const COLOURS = { green: "#15603F", lightGround: "#FAF6EC", darkGround: "#0D1512" };
+
+/** Android words its own prompts; iOS shows these. */
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription:
+      "Holdline photographs each food item to recognize it and keep it with its temperature.",
+    NSBluetoothAlwaysUsageDescription: "Holdline uses Bluetooth to read your thermometer.",
+  },
+  es: {
+    NSCameraUsageDescription:
+      "Holdline fotografía cada alimento para reconocerlo y guardarlo con su temperatura.",
+    NSBluetoothAlwaysUsageDescription: "Holdline usa Bluetooth para leer tu termómetro.",
+  },
+  fr: {
+    NSCameraUsageDescription:
+      "Holdline photographie chaque aliment pour le reconnaître et l’enregistrer avec sa température.",
+    NSBluetoothAlwaysUsageDescription: "Holdline utilise le Bluetooth pour lire votre thermomètre.",
+  },
+};
+
+function readApiUrl(): string {
+  const url = process.env.HOLDLINE_API_URL?.trim() ?? "";
+  if (!URL.canParse(url) || new URL(url).protocol !== "https:") {
+    throw new Error("Set HOLDLINE_API_URL to your Holdline server's https:// address.");
+  }
+  return url.replace(/\/+$/, "");
+}
+
+export default {
+  name: "Holdline",
+  slug: "holdline",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  experiments: { reactCompiler: true },
+  updates: { enabled: false },
+  extra: { apiUrl: readApiUrl() },
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([locale, ios]) => [locale, { ios }]),
+  ),
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    infoPlist: {
+      ...PERMISSION_TEXTS.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    },
+  },
+  android: {
+    package: BUNDLE_ID,
+    // A backup restored onto another phone would send this phone's queue as its own.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: COLOURS.green,
+    },
+    permissions: ["POST_NOTIFICATIONS", "SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
+  },
+  plugins: [
+    [
+      "expo-camera",
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: COLOURS.green }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 112,
+        backgroundColor: COLOURS.lightGround,
+        dark: { image: "./assets/splash.png", backgroundColor: COLOURS.darkGround },
+      },
+    ],
+    ["react-native-ble-plx", { neverForLocation: true }],
+    "expo-background-task",
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Holdline test kitchen</title>
+    <link rel="icon" href="/icon.png" />
+    <link rel="stylesheet" href="/panel.css" />
+    <script type="module" src="/main.js"></script>
+  </head>
+  <body></body>
+</html>

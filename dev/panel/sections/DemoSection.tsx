@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from "react";
+import { Group } from "../components/controls.tsx";
+import { showOutcome } from "../phones.ts";
+import type { DemoSession } from "../session.ts";
+
+async function resetDemo(): Promise<void> {
+  const response = await fetch("/reset", { method: "POST" });
+  if (!response.ok) throw new Error("The demo was not reset. The terminal says why.");
+  location.reload();
+}
+
+export function DemoSection({ session: { logins } }: { session: DemoSession }): ReactNode {
+  const [resetting, setResetting] = useState(false);
+
+  function reset(): void {
+    if (!confirm("Erase everything on the demo's server and phones, and start afresh?")) return;
+    setResetting(true);
+    showOutcome(resetDemo().finally(() => setResetting(false)));
+  }
+
+  return (
+    <Group title="Demo logins">
+      <dl>
+        {logins.map(({ role, name, email, password, pin }) => (
+          <div key={name}>
+            <dt className="line">
+              {role}
+              {pin && (
+                <small>
+                  PIN <code>{pin}</code>
+                </small>
+              )}
+            </dt>
+            {email && (
+              <dd>
+                <code>{email}</code> <code>{password}</code>
+              </dd>
+            )}
+          </div>
+        ))}
+      </dl>
+      <button className="danger" disabled={resetting} onClick={reset}>
+        {resetting ? "Resetting…" : "Reset demo"}
+      </button>
+    </Group>
+  );
+}
