@@ -1,0 +1,31 @@
+export const logAndQueue = `
+  create table stored_values (key text primary key, value text not null) strict;
+
+  create table restaurants (id text primary key, setup text not null, cursor integer not null) strict;
+
+  create table entries (
+    id text primary key,
+    restaurant_id text not null,
+    area_id text not null,
+    date text not null,
+    opens_correction integer not null,
+    entry text not null
+  ) strict;
+  create index entries_by_day on entries (restaurant_id, date, area_id, opens_correction);
+
+  -- It stands alone, so that wiping a restaurant's cached log can't touch it.
+  create table queue (
+    sequence integer primary key autoincrement,
+    id text not null unique,
+    kind text not null,
+    photo_key text,
+    fact text not null,
+    label text not null,
+    state text not null default 'waiting' check (state in ('waiting', 'parked', 'refused', 'held')),
+    reason text,
+    strikes integer not null default 0,
+    seen_at text
+  ) strict;
+  create index queue_unsent on queue (sequence) where state in ('waiting', 'parked');
+  create index queue_tally on queue (state, kind, seen_at);
+`;

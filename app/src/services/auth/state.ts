@@ -1,0 +1,52 @@
+import type { Membership, Role, SignInMethod } from "@holdline/core";
+import type { Secrets } from "./vault.ts";
+
+export type Person = {
+  id: string;
+  name: string;
+  email: string | null;
+  method: SignInMethod;
+  isSupport: boolean;
+};
+
+/** Whoever a fact is recorded for. */
+export type Author = { id: string; name: string; role: Role };
+
+export type AuthState = {
+  person: Person | null;
+  memberships: Membership[];
+  /** Set on a shared device. */
+  link: { restaurantId: string; restaurantName: string } | null;
+  /** The open restaurant. At the PIN pad it is the linked one. */
+  restaurantId: string | null;
+  role: Role | null;
+  deviceId: string | null;
+};
+
+export function stateOf(secrets: Secrets): AuthState {
+  const { signIn, link, device } = secrets;
+  const memberships = signIn?.memberships ?? [];
+  const open = openMembership(secrets);
+  return {
+    person: signIn && {
+      id: signIn.user.id,
+      name: signIn.user.name,
+      email: signIn.user.email,
+      method: signIn.method,
+      isSupport: signIn.user.supportStaff,
+    },
+    memberships,
+    link: link && { restaurantId: link.restaurantId, restaurantName: link.restaurantName },
+    restaurantId: (signIn ? open : link)?.restaurantId ?? null,
+    role: open?.role ?? null,
+    deviceId: device?.id ?? null,
+  };
+}
+
+/** Until someone chooses, a shared device opens its own restaurant. An only restaurant is always open. */
+function openMembership({ signIn, link }: Secrets): Membership | undefined {
+  if (!signIn) return undefined;
+  const { memberships, chosenRestaurantId = link?.restaurantId } = signIn;
+  if (memberships.length === 1) return memberships[0];
+  return memberships.find(({ restaurantId }) => restaurantId === chosenRestaurantId);
+}

@@ -1,0 +1,48 @@
+import { opensCorrection, refusalSchema, type Entry, type Receipt } from "@holdline/core";
+import type { Repositories } from "#db/database.ts";
+import type { QueueItem } from "#db/schemas/queueItem.ts";
+import type { Change } from "../log/logbook.ts";
+import { QUEUED_SERIAL } from "../log/recorder.ts";
+import { readingFollowedBy } from "./dependsOn.ts";
+
+/** The server has the fact for good. A held one counts for nothing until it comes back in the feed. */
+export async function settleReceived(
+  { queue, entries, restaurants }: Repositories,
+  item: QueueItem,
+  { factId, standing, entry }: Receipt,
+): Promise<Change> {
+  const released = standing === "held" && Boolean((await entries.find(factId))?.receivedAt);
+  if (standing === "held" && !released) {
+    await queue.update({ ...item, state: "held", reason: "held" });
+    return { remove: [factId] };
+  }
+  await queue.remove(factId);
+  if (!entry) return {};
+  const isCached = await restaurants.bookmark(entry.restaurantId);
+  return isCached ? { put: [entry] } : { remove: [factId] };
+}
+
+/** The fact leaves the log, so its product is due again. Failed food still needs its outcome. */
+export async function settleRefused(
+  { queue, entries, values }: Repositories,
+  item: QueueItem,
+  reason: string,
+): Promise<Change> {
+  const { fact } = item;
+  await queue.update({ ...item, state: "refused", reason });
+  if (fact.kind === "pairing") await values.set(QUEUED_SERIAL, null);
+
+  const entry = await entries.find(fact.id);
+  if (entry?.kind === "reading" && opensCorrection(entry)) {
+    const refusal = refusalSchema.safeParse(reason).data ?? "unknown_reading";
+    return { put: [{ ...entry, refusal }] };
+  }
+  // Were its outcome dropped too, nobody could ever close such a correction.
+  const followed = readingFollowedBy(fact);
+  if (followed && isOnlyOnThisPhone(await entries.find(followed))) return {};
+  return { remove: [fact.id] };
+}
+
+function isOnlyOnThisPhone(entry: Entry | undefined): boolean {
+  return entry?.receivedAt === null;
+}
