@@ -6,9 +6,11 @@ import { openSignals } from "#db/signals.ts";
 import { feedRoutes } from "#facts/feedRoutes.ts";
 import { kitchenRoutes } from "#facts/kitchenRoutes.ts";
 import { managerRoutes } from "#facts/managerRoutes.ts";
+import { accountFeature } from "#features/accounts/index.ts";
 import { createTokens } from "#features/accounts/tokens.ts";
 import { alertFeature, type AlertOptions } from "#features/alerts/index.ts";
 import { catalogFeature, type CatalogOptions } from "#features/catalog/index.ts";
+import { deviceRoutes } from "#features/devices/routes.ts";
 import type { Feature } from "#features/feature.ts";
 import { databasePhotoStore } from "#features/media/photoStore.ts";
 import { mediaRoutes } from "#features/media/routes.ts";
@@ -17,7 +19,10 @@ import { readingFeature } from "#features/readings/index.ts";
 import { recognitionFeature, type RecognitionOptions } from "#features/recognition/index.ts";
 import { reportFeature } from "#features/reports/index.ts";
 import { sessionRoutes } from "#features/sessions/routes.ts";
+import { setupFeature } from "#features/setup/index.ts";
 import { supportFeature } from "#features/support/index.ts";
+import { teamFeature } from "#features/team/index.ts";
+import type { ProxyOptions } from "#http/clientAddress.ts";
 import type { Routes } from "#http/routes.ts";
 import { planSessionsJob } from "#jobs/planSessions.ts";
 import { createJobRunner, type JobRunner } from "#jobs/runner.ts";
@@ -25,6 +30,7 @@ import { createApp } from "./app.ts";
 
 export type ServerOptions = AlertOptions &
   CatalogOptions &
+  ProxyOptions &
   RecognitionOptions & {
     databaseUrl: string;
     migrationsFolder: string;
@@ -55,6 +61,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   };
 
   const features: Feature[] = [
+    accountFeature(parts),
+    { routes: [deviceRoutes(parts)] },
+    teamFeature(parts),
+    setupFeature(parts),
     { routes: [sessionRoutes(parts)], jobs: [planSessionsJob(parts)] },
     { routes: [mediaRoutes(parts)] },
     await readingFeature(parts),

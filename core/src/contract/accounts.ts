@@ -35,6 +35,8 @@ export const signInSchema = accountSchema.extend({
   token: z.string(),
   refreshToken: z.string(),
   method: signInMethodSchema,
+  /** Null if no device was named or its token is no longer known, so that it has to register. */
+  deviceId: idSchema.nullable(),
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
@@ -102,7 +104,7 @@ export const accountEndpoints = {
   changePassword: {
     method: "post",
     path: "/me/password",
-    summary: "Change one's password, which ends one's other password sign-ins",
+    summary: "Change one's password, which ends one's other sign-ins",
     body: z.object({ currentPassword: typedPasswordSchema, newPassword: passwordSchema }),
     response: emptySchema,
   },

@@ -1,11 +1,13 @@
 import { may, type Ability, type Role } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
 import { ApiError, found } from "./ApiError.ts";
-import { idOf, type Caller } from "./caller.ts";
+import { idOf, type Caller, type UserCaller } from "./caller.ts";
 
 const RESTAURANT_OF = {
   restaurant: "$2::uuid",
   area: "(select restaurant_id from areas where id = $2)",
+  product: "(select restaurant_id from products where id = $2)",
+  rule: "(select restaurant_id from corrective_rules where id = $2)",
   session: "(select restaurant_id from sessions where id = $2)",
   reading: "(select restaurant_id from facts where id = $2 and kind = 'reading')",
 };
@@ -22,6 +24,11 @@ const ROLES_OF = {
 
 export function reaches(caller: Caller, restaurantId: string): boolean {
   return caller.kind === "device" || (caller.onlyRestaurantId ?? restaurantId) === restaurantId;
+}
+
+/** For what reaches beyond one restaurant: the account itself, its devices and its memberships. */
+export function requirePassword(caller: UserCaller): void {
+  if (caller.method !== "password") throw new ApiError("forbidden");
 }
 
 /** Another restaurant's things answer 404, and a role that may not gets 403. */

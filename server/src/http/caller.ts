@@ -3,6 +3,7 @@ import type { SignInMethod } from "@holdline/core";
 export type UserCaller = {
   kind: "user";
   userId: string;
+  signInId: string;
   method: SignInMethod;
   /** The device that they signed in on, if they named one. */
   deviceId: string | null;
@@ -16,6 +17,8 @@ export type HttpEnv = {
   Variables: {
     /** Checks the bearer token. Rejects with `unauthenticated`. */
     identify(): Promise<Caller>;
+    /** Where the request came from, past any trusted proxy. For rate limits. */
+    clientAddress(): string;
   };
 };
 

@@ -12,7 +12,7 @@ export type JobRunner = {
 /** Each job has its own lane, so a slow one delays no other and never overlaps itself. */
 export function createJobRunner(jobs: Job[], log: Logger): JobRunner {
   const lanes = jobs.map((job) => ({ job, lane: new PQueue({ concurrency: 1 }) }));
-  let timers: NodeJS.Timeout[] = [];
+  let timers: ReturnType<typeof setInterval>[] = [];
 
   function tick(job: Job, lane: PQueue): void {
     if (lane.pending > 0) return;
@@ -23,7 +23,7 @@ export function createJobRunner(jobs: Job[], log: Logger): JobRunner {
 
   return {
     start() {
-      timers = lanes.map(({ job, lane }) => setInterval(tick, job.everyMs, job, lane));
+      timers = lanes.map(({ job, lane }) => setInterval(() => tick(job, lane), job.everyMs));
     },
     async runDue() {
       for (const { job, lane } of lanes) await lane.add(() => job.run());

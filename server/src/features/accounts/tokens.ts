@@ -2,7 +2,6 @@ import { webcrypto } from "node:crypto";
 import { DAY_MS, idSchema, type Clock, type Role } from "@holdline/core";
 import { errors, jwtVerify, SignJWT } from "jose";
 import { z } from "zod";
-import { ApiError } from "#http/ApiError.ts";
 
 /** Each request checks the sign-in behind its token, so revoking one doesn't wait for this. */
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
@@ -18,7 +17,8 @@ export type Tokens = {
   forUser(userId: string, signInId: string, roles: Record<string, Role>): Promise<string>;
   /** Never expires: a queue must drain however long it has waited. */
   forDevice(deviceId: string): Promise<string>;
-  read(token: string): Promise<Claims>;
+  /** Gives nothing for a token that is malformed, forged or expired. */
+  read(token: string): Promise<Claims | undefined>;
 };
 
 export async function createTokens(secret: string, clock: Clock): Promise<Tokens> {
@@ -46,7 +46,8 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
         });
         return claimsSchema.parse(payload);
       } catch (error) {
-        throw error instanceof errors.JOSEError ? new ApiError("unauthenticated") : error;
+        if (error instanceof errors.JOSEError) return undefined;
+        throw error;
       }
     },
   };
