@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins.js";
 
 const BUNDLE_ID = "app.holdline.mobile";
 const COLOURS = { green: "#15603F", lightGround: "#FAF6EC", darkGround: "#0D1512" };
@@ -30,7 +31,7 @@ function readApiUrl(): string {
   return url.replace(/\/+$/, "");
 }
 
-export default {
+const config: ExpoConfig = {
   name: "Holdline",
   slug: "holdline",
   version: "1.0.0",
@@ -89,4 +90,10 @@ export default {
     ["react-native-ble-plx", { neverForLocation: true }],
     "expo-background-task",
   ],
-} satisfies ExpoConfig;
+};
+
+// expo-notifications claims Apple's push service, which Holdline doesn't use.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults["aps-environment"];
+  return entitlements;
+});

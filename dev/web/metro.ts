@@ -1,0 +1,31 @@
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
+import { pipeline } from "node:stream";
+import { setTimeout } from "node:timers/promises";
+import getPort from "get-port";
+import { spawnExpo } from "./expo.ts";
+
+const RETRY_MS = 250;
+
+/** Serves the app with fast refresh until this process ends, and gives an origin for each phone. */
+export async function startMetro(): Promise<string[]> {
+  const [port, secondPort] = [await getPort({ port: 8081 }), await getPort({ port: 8082 })];
+  const expo = spawnExpo("dev", ["start", "--localhost", "--port", String(port)]);
+  process.once("exit", () => expo.kill());
+
+  const isUp = (): Promise<boolean> =>
+    fetch(`http://localhost:${port}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  while (!(await isUp())) {
+    if (expo.exitCode !== null) throw new Error("Metro did not start.");
+    await setTimeout(RETRY_MS);
+  }
+
+  const relay = createServer((socket) =>
+    pipeline(socket, connect(port, "localhost"), socket, () => {}),
+  );
+  await once(relay.listen(secondPort, "127.0.0.1"), "listening");
+  return [port, secondPort].map((each) => `http://localhost:${each}`);
+}
