@@ -28,10 +28,11 @@ const sessionSchema = z.object({
 export type AlertSession = z.infer<typeof sessionSchema>;
 
 const missedSessionSchema = sessionSchema.extend({
-  miss: z.enum(["not_started", "partly_done", "awaiting_retemp", "device_silent"]),
+  started: z.boolean(),
   done: z.int(),
   /** Null until someone has opened the session. */
   total: z.int().nullable(),
+  heldUpByRetemp: z.boolean(),
 });
 export type MissedSession = z.infer<typeof missedSessionSchema>;
 

@@ -1,0 +1,61 @@
+import { ALERTS_PER_PAGE, alertSchema, type Alert } from "@holdline/core";
+import type { Sql } from "#db/database.ts";
+import { idOf, type Caller } from "#http/caller.ts";
+
+/** Asked at each reading, so whoever is removed from a restaurant hears nothing more of it. */
+export const LISTENER_MAY_READ = `alerts.restaurant_ids <@ array(
+    select restaurant_id from recipient_restaurants where recipient_id = listener.recipient_id)
+  and (listener.only_restaurant_id is null
+    or alerts.restaurant_ids = array[listener.only_restaurant_id])`;
+
+export const ALERT_COLUMNS =
+  "alerts.id, alerts.at, session_ids, content, settlements, alerts.revision";
+
+export type AlertRow = { content: object };
+
+export function toAlert({ content, ...envelope }: AlertRow): Alert {
+  return alertSchema.parse({ ...content, ...envelope });
+}
+
+/** A person also sees what was sent to the device in their hand. */
+function recipientsOf(caller: Caller): string[] {
+  return [...new Set([idOf(caller), caller.deviceId ?? idOf(caller)])];
+}
+
+export async function inboxPage(
+  sql: Sql,
+  caller: Caller,
+  beforeId: string | undefined,
+): Promise<{ alerts: Alert[]; more: boolean }> {
+  const rows = await sql.rows<AlertRow>(
+    `select distinct on (at, id) page.*
+     from (select unnest($1::uuid[]) as recipient_id, $2::uuid as only_restaurant_id) listener,
+     lateral (
+       select ${ALERT_COLUMNS}, read from inbox join alerts on alerts.id = alert_id
+       where recipient_id = listener.recipient_id and ${LISTENER_MAY_READ}
+         and (inbox.at, alert_id)
+           < (coalesce((select at from alerts where id = $3), 'infinity'), $3)
+       order by inbox.at desc, alert_id desc limit $4
+     ) page
+     order by at desc, id desc, read desc limit $4`,
+    [
+      recipientsOf(caller),
+      caller.kind === "user" ? caller.onlyRestaurantId : null,
+      beforeId,
+      ALERTS_PER_PAGE + 1,
+    ],
+  );
+  return {
+    alerts: rows.slice(0, ALERTS_PER_PAGE).map(toAlert),
+    more: rows.length > ALERTS_PER_PAGE,
+  };
+}
+
+export async function markRead(sql: Sql, caller: Caller, ids: string[]): Promise<void> {
+  await sql.run(
+    `update inbox set read = true from alerts
+     where alerts.id = any($2) and recipient_id = any($1)
+       and inbox.at = alerts.at and alert_id = alerts.id and not read`,
+    [recipientsOf(caller), ids],
+  );
+}
