@@ -1,10 +1,8 @@
 import type { BluetoothState } from "@holdline/app/src/platform/bluetooth.ts";
-import type {
-  NotificationPermission,
-  ScheduledNotice,
-} from "@holdline/app/src/platform/notifications.ts";
+import type { NotificationPermission } from "@holdline/app/src/platform/notifications.ts";
 import type { Instant } from "@holdline/core";
 import type { ThermometerDials } from "../bluetooth/index.ts";
+import type { CentreState } from "../notifications/centre.ts";
 
 /** The two thermometers within reach of every browser phone. The dials work both. */
 export const SERIALS = { blueTherm: "26010042", health: "HT-5007" };
@@ -27,13 +25,10 @@ export type PhoneStatus = {
   dials: PhoneDials;
   thermometer: ThermometerDials;
   bluetooth: BluetoothState;
-  notifications: {
-    permission: NotificationPermission;
-    shown: ScheduledNotice[];
-    scheduled: ScheduledNotice[];
-  };
+  notifications: CentreState;
   /** A PDF's content is the HTML that a phone would print. */
   shared: SharedDocument[];
+  pushRegistrations: string[];
   haptics: string[];
   settingsOpened: number;
 };
@@ -46,6 +41,8 @@ export type PhoneControls = {
   pressThermometerButton(): void;
   setBluetooth(state: BluetoothState): void;
   setNotificationPermission(permission: NotificationPermission): void;
+  /** Delivers a made-up alert as if the server had pushed it. */
+  pushSample(kind: "reminder" | "missed" | "digest"): void;
   tapNotification(id: string): void;
   /** The next launch is the one that this tap caused. */
   tapNotificationWhileClosed(id: string): void;

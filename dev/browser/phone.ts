@@ -3,8 +3,12 @@ import { openDatabase } from "@holdline/app/src/platform/native/database.ts";
 import { system as realSystem } from "@holdline/app/src/platform/native/system.ts";
 import type { System } from "@holdline/app/src/platform/system.ts";
 import { savePairing } from "@holdline/app/src/services/thermometer/pairing.ts";
+import { toInstant } from "@holdline/core";
 import { createStore } from "zustand/vanilla";
 import { createSimulatedBluetooth, createSimulatedThermometer } from "../bluetooth/index.ts";
+import { createNotifications } from "../notifications/centre.ts";
+import { fakePushGateway } from "../push/gateway.ts";
+import { sampleAlert } from "../push/sampleAlert.ts";
 import { installCamera } from "./camera.ts";
 import { followDevClock } from "./clock.ts";
 import { SERIALS, type PhoneControls, type PhoneDials, type PhoneStatus } from "./controls.ts";
@@ -13,7 +17,6 @@ import { createKeychain } from "./keychain.ts";
 import { prepareLaunch } from "./launch.ts";
 import { MomentPicker } from "./MomentPicker.tsx";
 import { createNetwork } from "./network.ts";
-import { createNotifications } from "./notifications.ts";
 import { createPhotos } from "./photos.ts";
 import { remember } from "./remember.ts";
 
@@ -48,7 +51,9 @@ export async function createBrowserPhone(): Promise<{
     openSettings: async () => void seen.settingsOpened++,
   };
   const network = createNetwork(apiUrl, dials);
+  const push = fakePushGateway();
   const notifications = createNotifications(system.now);
+  remember("notifications", notifications.store);
   setInterval(notifications.ringWhatIsDue, RING_CHECK_MS);
 
   const infrared = createSimulatedThermometer({
@@ -77,9 +82,10 @@ export async function createBrowserPhone(): Promise<{
     openDatabase,
     bluetooth,
     notifications,
+    pushGateway: push.around,
     keychain: createKeychain(async (keychain) => {
       const { peripheralId, serial, name } = infrared;
-      if (paired) await savePairing(keychain, { peripheralId, serial, name, recorded: false });
+      if (paired) await savePairing(keychain, { peripheralId, serial, name });
     }),
     photos: await createPhotos(dials),
     documents: createDocuments((document) => seen.shared.push(document)),
@@ -89,6 +95,7 @@ export async function createBrowserPhone(): Promise<{
   const controls: PhoneControls = {
     status: () => ({
       ...seen,
+      pushRegistrations: push.registrations,
       dials: dials.getState(),
       thermometer: infrared.store.getState(),
       bluetooth: bluetooth.store.getState().state,
@@ -102,6 +109,7 @@ export async function createBrowserPhone(): Promise<{
     pressThermometerButton: () => [infrared, standard].forEach((one) => one.pressButton()),
     setBluetooth: (state) => bluetooth.store.setState({ state }),
     setNotificationPermission: (permission) => notifications.store.setState({ permission }),
+    pushSample: (kind) => push.fire(sampleAlert(kind, toInstant(clock.now()))),
     tapNotification(id) {
       notifications.tap(id);
       notifications.reportTap();

@@ -6,7 +6,15 @@ import { ROOT, runExpo } from "./expo.ts";
 
 export const WEB_BUILD = path.join(ROOT, "dev/dist");
 
-const SOURCE_FOLDERS = ["app/src", "core/src", "dev/bluetooth", "dev/browser", "dev/web"];
+const SOURCE_FOLDERS = [
+  "app/src",
+  "core/src",
+  "dev/bluetooth",
+  "dev/browser",
+  "dev/notifications",
+  "dev/push",
+  "dev/web",
+];
 const SOURCE_FILES = ["package-lock.json", "dev/app.json", "dev/index.tsx", "dev/metro.config.cjs"];
 
 async function fingerprint(): Promise<string> {

@@ -1,7 +1,7 @@
 import { SECOND_MS, type Instant } from "@holdline/core";
 import { useEffect, useState } from "react";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
-import { createTimer } from "#services/thermometer/timer.ts";
+import { createTimer } from "#services/timer.ts";
 
 /** The app's time, read again every so often, and at once when the clock or the log changes. */
 export function useNow(everyMs: number = 10 * SECOND_MS): Instant {

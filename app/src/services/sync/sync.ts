@@ -6,7 +6,7 @@ import type { ServicePlatform } from "#platform/index.ts";
 import type { Cancel } from "#platform/system.ts";
 import type { Auth } from "../auth/auth.ts";
 import { bestEffort, oneAtATime } from "../oneAtATime.ts";
-import { createTimer } from "../thermometer/timer.ts";
+import { createTimer } from "../timer.ts";
 import { drainQueue } from "./drain.ts";
 import { pullChanges, type PullParts } from "./pull.ts";
 import type { SyncStatus } from "./status.ts";

@@ -5,7 +5,7 @@ import { createFreshnessCheck } from "./freshness.ts";
 import { GATT } from "./gatt.ts";
 import { parseBattery, type Parsed, type Sample } from "./packets.ts";
 import { ThermometerError, type Measurement, type ThermometerState } from "./state.ts";
-import { createTimer } from "./timer.ts";
+import { createTimer } from "../timer.ts";
 
 /** Under the five seconds that may lie between a photo and its temperature. */
 const ANSWER_WITHIN_MS = 4 * SECOND_MS;
@@ -14,7 +14,7 @@ const LIVE_FOR_MS = 5 * SECOND_MS;
 const PRESS_HELD_MS = 2 * SECOND_MS;
 const BAD_SAMPLES_TO_FAULT = 5;
 
-export type Link = { measure(): Promise<Measurement>; forgetPress(): void; close(): Promise<void> };
+export type Link = { measure(): Promise<Measurement>; close(): Promise<void> };
 
 type LinkParts = {
   device: Device;
@@ -135,5 +135,5 @@ export function openLink({ device, system, clock, onChange, onButton, onLost }: 
     ...(connection.has(GATT.battery) ? [connection.subscribe(GATT.battery, receiveBattery)] : []),
   ];
 
-  return { measure, forgetPress, close };
+  return { measure, close };
 }

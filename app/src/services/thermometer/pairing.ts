@@ -7,8 +7,6 @@ const pairingSchema = z.object({
   peripheralId: z.string(),
   serial: z.string(),
   name: z.string().nullable(),
-  /** Whether its fact has reached the queue. The server refuses its readings without that. */
-  recorded: z.boolean(),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 

@@ -5,7 +5,7 @@ import { GATT } from "./gatt.ts";
 import { parseBattery } from "./packets.ts";
 import { PROFILES } from "./profiles.ts";
 import type { NearbyThermometer } from "./state.ts";
-import { createTimer } from "./timer.ts";
+import { createTimer } from "../timer.ts";
 
 /** Advertisements come many times a second, far faster than anyone can read a list. */
 const REFRESH_MS = SECOND_MS;

@@ -13,7 +13,7 @@ import {
   type Measurement,
   type ThermometerState,
 } from "./state.ts";
-import { createTimer } from "./timer.ts";
+import { createTimer } from "../timer.ts";
 
 const MAX_RETRY_MS = 8 * SECOND_MS;
 /** What a person asked for goes ahead of the battery readings that a scan has lined up. */
@@ -119,15 +119,6 @@ export function createThermometer({
     });
   }
 
-  /** The keychain and the queue can't commit together, so an interrupted pairing is finished here. */
-  async function ensureRecorded(): Promise<void> {
-    const current = pairing;
-    if (!current || current.recorded) return;
-    await recordPairing(current.serial);
-    current.recorded = true;
-    await savePairing(keychain, pairing);
-  }
-
   async function pair(peripheralId: string): Promise<void> {
     const { nearby } = store.getState();
     const name = nearby.find((found) => found.peripheralId === peripheralId)?.name ?? null;
@@ -135,7 +126,7 @@ export function createThermometer({
       if (link && pairing?.peripheralId === peripheralId) return;
       await checkBluetooth();
       const device = await openDevice(bluetooth, peripheralId);
-      const next = { peripheralId, serial: device.serial, name, recorded: false };
+      const next = { peripheralId, serial: device.serial, name };
       await savePairing(keychain, next).catch(async (error: unknown) => {
         await device.connection.disconnect();
         throw error;
@@ -143,8 +134,8 @@ export function createThermometer({
       await detach();
       adopt(next);
       attach(device);
+      await recordPairing(device.serial);
     }, URGENT);
-    await ensureRecorded();
   }
 
   function readBattery(peripheralId: string): Promise<number | null> {
@@ -217,9 +208,6 @@ export function createThermometer({
       await connect();
     },
     async measure() {
-      // A reading may not be older than its pairing's fact.
-      if (!pairing?.recorded) link?.forgetPress();
-      await ensureRecorded();
       if (!link) throw new ThermometerError("disconnected");
       return link.measure();
     },

@@ -1,32 +1,33 @@
 import type {
   Notice,
+  NotificationPermission,
   Notifications,
   ScheduledNotice,
 } from "@holdline/app/src/platform/notifications.ts";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { PhoneStatus } from "./controls.ts";
-import { remember } from "./remember.ts";
 
-type Centre = PhoneStatus["notifications"] & { unreportedTap: Notice["data"] | null };
+export type CentreState = {
+  permission: NotificationPermission;
+  shown: ScheduledNotice[];
+  scheduled: ScheduledNotice[];
+  unreportedTap: Notice["data"] | null;
+};
 
-export type BrowserNotifications = Notifications & {
-  store: StoreApi<Centre>;
+export type NotificationCentre = Notifications & {
+  store: StoreApi<CentreState>;
   ringWhatIsDue(): void;
   tap(id: string): void;
   reportTap(): void;
 };
 
 /** A phone's notification centre. What is scheduled rings by the phone's clock, offline too. */
-export function createNotifications(now: () => number): BrowserNotifications {
-  const store = remember(
-    "notifications",
-    createStore<Centre>(() => ({
-      permission: "granted",
-      shown: [],
-      scheduled: [],
-      unreportedTap: null,
-    })),
-  );
+export function createNotifications(now: () => number): NotificationCentre {
+  const store = createStore<CentreState>(() => ({
+    permission: "granted",
+    shown: [],
+    scheduled: [],
+    unreportedTap: null,
+  }));
   const tapListeners = new Set<(data: Notice["data"]) => void>();
 
   function withdraw(id: string): void {
