@@ -36,7 +36,12 @@ const author = { authorId: idSchema.optional() };
 const inSessionPath = { kind: true, sessionId: true } as const;
 const inReadingPath = { ...inSessionPath, readingId: true } as const;
 
-export const holdReasonSchema = z.enum(["author_removed", "device_unlinked", "follows_held"]);
+export const holdReasonSchema = z.enum([
+  "author_removed",
+  "device_unlinked",
+  "password_changed",
+  "follows_held",
+]);
 export type HoldReason = z.infer<typeof holdReasonSchema>;
 
 const setAsideSchema = z.object({
@@ -197,6 +202,8 @@ const refusalProblems = Object.fromEntries(
 
 export const factProblems = {
   ...refusalProblems,
+  not_permitted: { status: 403, message: REFUSALS.not_permitted },
+  own_reading: { status: 403, message: REFUSALS.own_reading },
   id_taken: { status: 409, message: "Something else has been stored under this id." },
   unknown_setup_version: { status: 422, message: "The restaurant has no such setup version." },
   unknown_device: { status: 422, message: "The author has not used this device." },

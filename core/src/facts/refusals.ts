@@ -2,6 +2,7 @@ import { z } from "zod";
 
 /** Why a fact can be refused. The phone and the server refuse for the same reasons. */
 export const REFUSALS = {
+  not_permitted: "Its author's role may not do this.",
   unknown_product: "The product is not one of this area's.",
   unknown_reading: "The reading that this refers to is not in this session.",
   unknown_step: "The corrective rule has no such step.",

@@ -46,6 +46,11 @@ export function opensCorrection(reading: Reading): reading is FailedReading {
   return reading.rule !== null;
 }
 
+/** Never below the limit that the food has to hold at. */
+export function reheatTargetF(rule: CorrectiveRule, limits: Limits): number {
+  return Math.max(...[rule.reheatToF, limits.minF].filter((limit) => limit !== null));
+}
+
 /** Someone still has to do something about the food. */
 export function isUnresolved(correction: Correction): boolean {
   return correction.outcome === "open" || correction.awaitsDiscard;
@@ -128,8 +133,7 @@ function followChain(failed: FailedReading, history: Reading[], log: readonly En
       return { kind: "second_look", target: limits };
     if (rule.kind === "chill") return { kind: "chill", target: limits };
     if (!rule.allowReheat || reheatSpent) return null;
-    const minF = Math.max(...[rule.reheatToF, limits.minF].filter((limit) => limit !== null));
-    return { kind: "reheat", target: { minF, maxF: null } };
+    return { kind: "reheat", target: { minF: reheatTargetF(rule, limits), maxF: null } };
   }
 
   const chain = {

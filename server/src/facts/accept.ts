@@ -15,7 +15,7 @@ import { storeState } from "#features/sessions/storedState.ts";
 import { ApiError, found } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
 import type { Caller } from "#http/caller.ts";
-import { checkAuthority, reasonToHold } from "./authority.ts";
+import { checkSender, reasonToHold, wasPermitted } from "./authority.ts";
 import { backgroundOf, type Background } from "./background.ts";
 import { digestOf } from "./digest.ts";
 import { locate, type Place } from "./locate.ts";
@@ -78,7 +78,7 @@ async function receive(
   const place = await locate(tx, fact);
   const { restaurantId } = place.session;
   const background = await backgroundOf(tx, fact, restaurantId);
-  checkAuthority(fact, caller, restaurantId, background);
+  checkSender(fact, caller, restaurantId, background);
 
   if (background.priorDigest !== null) {
     if (background.priorDigest !== digestOf(fact)) throw new ApiError("id_taken");
@@ -108,6 +108,7 @@ type Hearing = Delivery & Place & { background: Background; log: Entry[] };
 async function hear(tx: Transaction, hearing: Hearing): Promise<Judgement> {
   const { fact, arrival, session, namedSetup, background, log } = hearing;
   if (namedSetup === null) throw new ApiError("unknown_setup_version");
+  if (!wasPermitted(fact, background)) return { refusal: "not_permitted", entry: null };
   const versionInForce = Math.max(namedSetup.version, background.versionInForce ?? 0);
   return judge(fact, {
     setup: namedSetup,

@@ -22,31 +22,33 @@ export function attribute(
   return { authorId, deviceId };
 }
 
-/** A fact is authorised by its author's membership at its own time. */
-export function checkAuthority(
+/** Turns away a caller who can't speak for this author in this restaurant. Nothing is recorded. */
+export function checkSender(
   fact: SessionFact,
   caller: Caller,
   restaurantId: string,
   background: Background,
 ): void {
   const { roleThen, signedInOnDeviceAt, everLinked } = background;
+  if (roleThen === null || !reaches(caller, restaurantId)) throw new ApiError("not_found");
+
   const usesDevice =
     signedInOnDeviceAt !== null || (everLinked && caller.deviceId === fact.deviceId);
+  if (fact.deviceId !== null && !usesDevice) {
+    throw new ApiError(caller.kind === "device" ? "not_found" : "unknown_device");
+  }
+}
 
-  if (roleThen === null || !reaches(caller, restaurantId)) throw new ApiError("not_found");
-  if (caller.kind === "device" && !usesDevice) throw new ApiError("not_found");
-  if (!roleMay(roleThen, FACT_ABILITY[fact.kind])) throw new ApiError("forbidden");
-  if (fact.deviceId !== null && !usesDevice) throw new ApiError("unknown_device");
+/** A fact is authorised by its author's membership at its own time. */
+export function wasPermitted(fact: SessionFact, { roleThen }: Background): boolean {
+  return roleThen !== null && roleMay(roleThen, FACT_ABILITY[fact.kind]);
 }
 
 /** Whoever has lost their access could backdate a fact, so a manager has to vouch for it. */
-export function reasonToHold({
-  isMember,
-  unlinkedAt,
-  signedInOnDeviceAt,
-}: Background): HoldReason | null {
+export function reasonToHold(background: Background): HoldReason | null {
+  const { isMember, everLinked, unlinkedAt, signedInOnDeviceAt, passwordCurrent } = background;
   if (!isMember) return "author_removed";
-  return unlinkedAt !== null && (signedInOnDeviceAt ?? unlinkedAt) <= unlinkedAt
-    ? "device_unlinked"
-    : null;
+  if (everLinked && unlinkedAt === null) return null;
+  if (unlinkedAt && (signedInOnDeviceAt ?? unlinkedAt) <= unlinkedAt) return "device_unlinked";
+  return passwordCurrent === false ? "password_changed" : null;
 }

@@ -17,10 +17,11 @@ export type Background = {
   priorRefusal: Refusal | null;
   heldSince: Instant | null;
   authorName: string | null;
-  /** At the fact's own time, or the first that they had if its clock puts it before that. */
+  /** At the fact's own time, or the nearest that they had. Null if they never had one. */
   roleThen: Role | null;
   isMember: boolean;
   signedInOnDeviceAt: Instant | null;
+  passwordCurrent: boolean | null;
   everLinked: boolean;
   /** Null while it is linked. */
   unlinkedAt: Instant | null;
@@ -41,13 +42,13 @@ export function backgroundOf(
        refused.reason as prior_refusal,
        held.received_at as held_since,
        (select name from users where id = $3) as author_name,
-       (select role from memberships
-        where user_id = $3 and restaurant_id = $2 and (ended_at is null or ended_at > $5)
-        order by id limit 1) as role_then,
+       (select role from memberships where user_id = $3 and restaurant_id = $2
+        order by case when ended_at is null or ended_at > $5 then id end, id desc
+        limit 1) as role_then,
        exists (select from memberships
                where user_id = $3 and restaurant_id = $2 and ended_at is null) as is_member,
-       (select signed_in_at from device_users
-        where device_id = $4 and user_id = $3) as signed_in_on_device_at,
+       device_users.signed_in_at as signed_in_on_device_at,
+       device_users.password_current,
        link.id is not null as ever_linked,
        link.unlinked_at,
        -- A queue's order is surer than its clock.
@@ -68,6 +69,7 @@ export function backgroundOf(
      left join facts logged on logged.id = $1
      left join set_aside_facts refused on refused.id = $1 and refused.standing = 'refused'
      left join set_aside_facts held on held.id = $1 and held.standing = 'held'
+     left join device_users on device_id = $4 and user_id = $3
      left join (select id, unlinked_at from device_links
                 where restaurant_id = $2 and device_id = $4 order by id desc limit 1) link on true`,
     [fact.id, restaurantId, fact.authorId, fact.deviceId, fact.at, fact.sequence, photoKeyOf(fact)],
