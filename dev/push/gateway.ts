@@ -29,7 +29,8 @@ export function fakePushGateway(): FakePushGateway {
       stream.onMessage(pass);
       return gateway;
     },
-    fire: (alert) => pass({ type: "alerts", alerts: [alert] }),
+    fire: (alert) =>
+      pass({ type: "alerts", alerts: [{ ...alert, recipientIds: gateway.registrations }] }),
   };
   return gateway;
 }

@@ -30,6 +30,7 @@ export function sampleAlert<Kind extends SampleKind>(kind: Kind, now: Instant): 
     settlements: {},
     revision: 0,
     read: false,
+    recipientIds: [],
   };
   const samples: { [K in SampleKind]: Alert<K> } = {
     reminder: { ...envelope, ...place, kind: "reminder", sessions: [session] },

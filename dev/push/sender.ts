@@ -33,7 +33,7 @@ export function fakePushSender(): FakePushSender {
     fire(deviceId, alert) {
       const line = lines.get(deviceId);
       if (!line) throw new Error(`Device ${deviceId} has not registered.`);
-      line.write({ type: "alerts", alerts: [alert] });
+      line.write({ type: "alerts", alerts: [{ ...alert, recipientIds: [deviceId] }] });
     },
   };
 }

@@ -69,6 +69,8 @@ const envelopeSchema = z.object({
   /** Goes up with each settlement. A device acknowledges each revision. */
   revision: z.int32(),
   read: z.boolean(),
+  /** Whom it is for, of the device and the people signed in on it. */
+  recipientIds: z.array(idSchema),
 });
 const atRestaurant = envelopeSchema.extend(placeSchema.shape);
 

@@ -26,13 +26,13 @@ export async function waitingFor(
 ): Promise<Map<string, Alert[]>> {
   const rows = await sql.rows<AlertRow & { deviceId: string }>(
     `select device.id as device_id, waiting.* from unnest($1::uuid[]) device (id), lateral (
-       select distinct on (alerts.at, alerts.id) ${ALERT_COLUMNS}, read
+       select ${ALERT_COLUMNS}, bool_or(read) as read, array_agg(inbox.recipient_id) as recipient_ids
        from deliveries join alerts on alerts.id = deliveries.alert_id
        join listeners listener using (device_id)
        join inbox on (inbox.recipient_id, inbox.at, inbox.alert_id)
          = (listener.recipient_id, alerts.at, alerts.id)
        where device_id = device.id and expires_at > $2 and ${LISTENER_MAY_READ}
-       order by alerts.at desc, alerts.id, read desc limit $3
+       group by alerts.id order by alerts.at desc limit $3
      ) waiting`,
     [deviceIds, now, ALERTS_PER_PAGE],
   );

@@ -31,7 +31,8 @@ export async function inboxPage(
     `select distinct on (at, id) page.*
      from (select unnest($1::uuid[]) as recipient_id, $2::uuid as only_restaurant_id) listener,
      lateral (
-       select ${ALERT_COLUMNS}, read from inbox join alerts on alerts.id = alert_id
+       select ${ALERT_COLUMNS}, read, array[recipient_id] as recipient_ids
+       from inbox join alerts on alerts.id = alert_id
        where recipient_id = listener.recipient_id and ${LISTENER_MAY_READ}
          and (inbox.at, alert_id)
            < (coalesce((select at from alerts where id = $3), 'infinity'), $3)

@@ -3,7 +3,7 @@ import type { Sql } from "#db/database.ts";
 import type { Push, PushSender } from "./sender.ts";
 import { SWEEP_DISCARDS, SWEEP_MISSES, SWEEP_REMINDERS } from "./sweepStatements.ts";
 
-/** An open app calls in every two minutes. */
+/** An open app calls in every minute. */
 const SILENT_AFTER_MIN = 5;
 
 type NextUp = Record<"reminder" | "miss" | "discard", Instant | null>;

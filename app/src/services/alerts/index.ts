@@ -1,0 +1,159 @@
+import { MINUTE_MS, SECOND_MS, type Alert, type PushMessage } from "@holdline/core";
+import { match } from "ts-pattern";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { AppError } from "#api/AppError.ts";
+import type { Cancel } from "#platform/system.ts";
+import type { AuthState } from "../auth/state.ts";
+import { bestEffort } from "../oneAtATime.ts";
+import type { Sync } from "../sync/sync.ts";
+import { createTimer } from "../timer.ts";
+import { createNotifier, ledgerSchema } from "./notifier.ts";
+import { createPlanKeeper, type PlanKeeper, type PlanParts } from "./planKeeper.ts";
+import { createShifts, type ShiftParts } from "./shifts.ts";
+import { createStreamGateway } from "./streamGateway.ts";
+import { createTaps, type Taps } from "./taps.ts";
+
+/** For a network that lets requests through but holds the stream back. */
+const COLLECT_EVERY_MS = 2 * MINUTE_MS;
+const TEST_WAIT_MS = 10 * SECOND_MS;
+const LEDGER = "notification ledger";
+
+export type Alerts = Pick<PlanKeeper, "store" | "askPermission" | "allowExactAlarms"> & {
+  /** The alerts that came last. When it changes, the list on the server has too. */
+  arrivals: StoreApi<{ latest: Alert[] }>;
+  taps: Taps;
+  setOnShift(onShift: boolean): Promise<void>;
+  /** Settles when the test has come back over the gateway, or rejects with `test_lost`. */
+  sendTest(): Promise<void>;
+  /** Collects what is waiting and renews the plan. Never rejects. */
+  catchUp(): Promise<void>;
+  start(): void;
+  stop(): void;
+};
+
+export type AlertParts = PlanParts & ShiftParts & { sync: Pick<Sync, "pullSoon"> };
+
+/** Null while the phone is nobody's. */
+function listeningDevice({ person, link, deviceId }: AuthState): string | null {
+  return (person ?? link) && deviceId;
+}
+
+export function createAlerts(parts: AlertParts): Alerts {
+  const { platform, api, db, clock, auth, preferences, sync } = parts;
+  const { system, notifications } = platform;
+  const stream = createStreamGateway(platform, () => auth.tokenFor("device"));
+  const gateway = platform.pushGateway?.(stream) ?? stream;
+  const notifier = createNotifier({
+    notifications,
+    clock,
+    locale: () => preferences.store.getState().locale,
+    storage: {
+      load: () => db.use(({ values }) => values.get(LEDGER, ledgerSchema)),
+      save: (ledger) => db.use(({ values }) => values.set(LEDGER, ledger)),
+    },
+  });
+  const shifts = createShifts(parts);
+  const plan = createPlanKeeper(parts, notifier, shifts);
+  const taps = createTaps(platform, auth);
+  const arrivals = createStore<{ latest: Alert[] }>(() => ({ latest: [] }));
+  const collectTimer = createTimer(system, keepCollecting);
+  let watchers: Cancel[] = [];
+  let unregister: Cancel | null = null;
+
+  async function receive(alerts: Alert[]): Promise<void> {
+    if (alerts.length === 0) return;
+    arrivals.setState({ latest: alerts });
+    // The server doesn't hear of a sign-out made offline, and goes on sending that person's alerts.
+    const { person, deviceId } = auth.store.getState();
+    const isHere = (id: string) => id === person?.id || id === deviceId;
+    await notifier.announce(alerts.filter(({ recipientIds }) => recipientIds.some(isHere)));
+    const seen = alerts.map(({ id, revision }) => ({ id, revision }));
+    await api.acknowledgeAlerts({ body: { alerts: seen } });
+  }
+
+  async function catchUp(): Promise<void> {
+    if (listeningDevice(auth.store.getState())) {
+      const collecting = api.collectAlerts().then(({ alerts }) => receive(alerts));
+      await Promise.allSettled([collecting, shifts.exchange()]);
+    }
+    await bestEffort(plan.renew());
+  }
+
+  function keepCollecting(): void {
+    collectTimer.restart(COLLECT_EVERY_MS);
+    void catchUp();
+  }
+
+  function refreshShift(): void {
+    void bestEffort(shifts.exchange().then(plan.renew));
+  }
+
+  function hear(message: PushMessage): void {
+    match(message)
+      .with({ type: "alerts" }, ({ alerts }) => void bestEffort(receive(alerts)))
+      .with({ type: "changed" }, ({ restaurantId }) => {
+        if (restaurantId === auth.store.getState().restaurantId) sync.pullSoon();
+      })
+      .with({ type: "connected" }, () => {
+        sync.pullSoon();
+        refreshShift();
+      })
+      .exhaustive();
+  }
+
+  function register(deviceId: string | null): void {
+    unregister?.();
+    unregister = deviceId ? gateway.register(deviceId) : null;
+  }
+
+  function follow(state: AuthState, before: AuthState): void {
+    const deviceId = listeningDevice(state);
+    if (deviceId !== listeningDevice(before)) register(deviceId);
+    if (deviceId) refreshShift();
+    else void bestEffort(notifier.clear());
+  }
+
+  return {
+    store: plan.store,
+    askPermission: plan.askPermission,
+    allowExactAlarms: plan.allowExactAlarms,
+    arrivals,
+    taps,
+    catchUp,
+    async setOnShift(onShift) {
+      await shifts.set(onShift);
+      await plan.renew();
+      refreshShift();
+    },
+    sendTest() {
+      const waits: Cancel[] = [];
+      return new Promise<void>((resolve, reject) => {
+        waits.push(
+          gateway.onMessage((message) => {
+            if (message.type === "alerts" && message.alerts.some(({ kind }) => kind === "test"))
+              resolve();
+          }),
+        );
+        api.sendTestAlert().then(() => {
+          waits.push(system.after(TEST_WAIT_MS, () => reject(new AppError("test_lost"))));
+        }, reject);
+      }).finally(() => waits.forEach((cancel) => cancel()));
+    },
+    start() {
+      if (watchers.length > 0) return;
+      watchers = [
+        gateway.onMessage(hear),
+        auth.store.subscribe(follow),
+        collectTimer.cancel,
+        ...plan.watch(),
+        ...taps.watch(),
+      ];
+      register(listeningDevice(auth.store.getState()));
+      collectTimer.restart(COLLECT_EVERY_MS);
+    },
+    stop() {
+      for (const cancel of watchers.splice(0)) cancel();
+      register(null);
+    },
+  };
+}
