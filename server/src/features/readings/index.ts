@@ -1,6 +1,8 @@
 import type { Feature } from "#features/feature.ts";
 import type { Base } from "#http/base.ts";
+import { trackApprovals } from "./review.ts";
+import { readingRoutes } from "./routes.ts";
 
-export async function readingFeature(_parts: Base): Promise<Feature> {
-  return { routes: [] };
+export async function readingFeature(parts: Base): Promise<Feature> {
+  return { routes: [readingRoutes(parts)], onEntry: trackApprovals };
 }

@@ -1,0 +1,3 @@
+export * from "./exceptions.ts";
+export * from "./groupBy.ts";
+export * from "./records.ts";
