@@ -7,9 +7,9 @@ create table examples (
   area_id uuid references areas,
   photo_key text not null,
   at timestamptz not null,
-  -- The model that made the embedding; empty until there is one.
+  -- The model that made `look`; empty until one has.
   model text not null default '',
-  embedding bytea,
+  look bytea,
   claimed_until timestamptz,
   unique (product_id, photo_key)
 );

@@ -12,6 +12,8 @@ export const MIN_CONFIDENCE = 0.6;
 export const RECOGNITION_TIMEOUT_MS = 4000;
 /** The model sees 224 by 224 pixels, so a larger picture only takes longer to send. */
 export const RECOGNITION_PICTURE = { longSide: 448, quality: 0.85 };
+/** With this many examples that agree, a product is well known. */
+export const WELL_KNOWN_EXAMPLES = 5;
 
 export const matchSchema = z.object({
   /** A product's `recognitionLabel`. */
@@ -26,6 +28,7 @@ export type Familiarity = z.infer<typeof familiaritySchema>;
 const productKnowledgeSchema = z.object({
   productId: idSchema,
   familiarity: familiaritySchema,
+  /** Those that it has learned from: neither waiting nor doubtful. */
   exampleCount: z.int(),
   /** Its most typical example. */
   thumbnailKey: photoKeySchema.nullable(),
@@ -47,6 +50,7 @@ export const recognitionEndpoints = {
     method: "post",
     path: "/recognize",
     summary: "The three products of an area that a photo most likely shows, best first",
+    callers: "userOrDevice",
     upload: { file: "photo", maxBytes: MAX_PHOTO_BYTES, fields: z.object({ areaId: idSchema }) },
     response: z.object({ matches: z.array(matchSchema) }),
   },
@@ -54,6 +58,7 @@ export const recognitionEndpoints = {
     method: "get",
     path: "/restaurants/{id}/recognition",
     summary: "How well each product is known, with a thumbnail",
+    callers: "userOrDevice",
     params: idParamsSchema,
     response: z.object({
       /** False on a server without the model's weights. */

@@ -22,7 +22,6 @@ export type Graph = {
   weight(name: string): Value;
   ints(...values: number[]): Value;
   float(value: number): Value;
-  int8(value: number): Value;
   serialize(input: Port, output: Port): Uint8Array;
 };
 
@@ -61,7 +60,6 @@ export function createGraph(weights: Weights): Graph {
         int64Data: values.map(BigInt),
       }),
     float: (value) => constant({ dataType: DataType.FLOAT, floatData: [value] }),
-    int8: (value) => constant({ dataType: DataType.INT8, int32Data: [value] }),
     serialize(input, output) {
       const model = create(ModelProtoSchema, {
         irVersion: 10n,
