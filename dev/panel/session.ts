@@ -1,16 +1,7 @@
-export type DemoLogin = {
-  role: string;
-  name: string;
-  email?: string;
-  password?: string;
-  pin?: string;
-};
-
 /** What the panel's server tells its page. */
 export type DemoSession = {
   apiUrl: string;
   /** Each is its own origin, which gives each phone its own storage. */
   phoneUrls: string[];
   timezone: string;
-  logins: DemoLogin[];
 };

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
+import { DEMO_LOGINS } from "../../demo/logins.ts";
 import { Group } from "../components/controls.tsx";
 import { showOutcome } from "../phones.ts";
-import type { DemoSession } from "../session.ts";
 
 async function resetDemo(): Promise<void> {
   const response = await fetch("/reset", { method: "POST" });
@@ -9,7 +9,7 @@ async function resetDemo(): Promise<void> {
   location.reload();
 }
 
-export function DemoSection({ session: { logins } }: { session: DemoSession }): ReactNode {
+export function DemoSection(): ReactNode {
   const [resetting, setResetting] = useState(false);
 
   function reset(): void {
@@ -21,10 +21,10 @@ export function DemoSection({ session: { logins } }: { session: DemoSession }): 
   return (
     <Group title="Demo logins">
       <dl>
-        {logins.map(({ role, name, email, password, pin }) => (
+        {DEMO_LOGINS.map(({ name, email, password, pin }) => (
           <div key={name}>
             <dt className="line">
-              {role}
+              {name}
               {pin && (
                 <small>
                   PIN <code>{pin}</code>
