@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { fetchModel } from "@holdline/server/cli/fetchModel.ts";
+import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
 import getPort from "get-port";
 import { DEMO_FOODS } from "./demo/demoFoods.ts";
 import { DEMO_LOGINS, DEMO_TIMEZONE } from "./demo/logins.ts";
@@ -17,7 +19,7 @@ async function stop(server: DevServer): Promise<void> {
 }
 
 async function startDemo(): Promise<{ id: string; server: DevServer }> {
-  const server = await startDevServer({ ticking: false });
+  const server = await startDevServer({ ticking: false, modelFolder: DEFAULT_MODEL_FOLDER });
   servers.add(server);
   await seedDemo(server);
   server.jobs.start();
@@ -35,6 +37,9 @@ function printWelcome(panelUrl: string, apiUrl: string): void {
 }
 
 async function main(): Promise<void> {
+  await fetchModel(DEFAULT_MODEL_FOLDER).catch(({ message }: Error) =>
+    console.warn(`No recognition model (${message}), so products are picked from a list.`),
+  );
   console.log("Seeding a week of demo history and starting the app…");
   const [first, origins] = await Promise.all([startDemo(), startMetro()]);
   let demo = first;

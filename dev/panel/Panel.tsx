@@ -54,7 +54,7 @@ export function Panel({ session }: { session: DemoSession }): ReactNode {
           ) : (
             <Group title="Starting the phone" note="The first build can take a minute." />
           )}
-          <DemoSection session={session} />
+          <DemoSection />
           <ClockSection session={session} />
           {phone && <NotificationSection {...phone} timezone={session.timezone} />}
         </div>
