@@ -1,13 +1,11 @@
-import { once } from "node:events";
-import type { Server as HttpServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { instantSchema, type Instant } from "@holdline/core";
+import { listen } from "@holdline/server/http/listen.ts";
 import { createServer, type Server, type ServerOptions } from "@holdline/server/server.ts";
-import { serve } from "@hono/node-server";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { pino } from "pino";
+import { fakePushSender, type FakePushSender } from "../push/sender.ts";
 import { movableClock, type MovableClock } from "./clock.ts";
 import { createScratchDatabase } from "./database.ts";
 
@@ -24,6 +22,7 @@ export type DevServer = Omit<Server, "close"> & {
   url: string;
   databaseUrl: string;
   clock: MovableClock;
+  push: FakePushSender;
   /** Settles once the work that has come due is done. */
   setClock(now: Instant): Promise<void>;
   stop(): Promise<void>;
@@ -38,10 +37,12 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const database = options.databaseUrl
     ? { url: options.databaseUrl, drop: null }
     : await createScratchDatabase();
+  const push = fakePushSender();
   const { close, ...server } = await createServer({
     migrationsFolder: join(import.meta.dirname, "../../server/migrations"),
     jwtSecret: "known to everyone, for development only",
     log: pino({ level: process.env.LOG_LEVEL ?? "warn" }),
+    pushSender: push.around,
     ...handedIn,
     databaseUrl: database.url,
     clock,
@@ -73,19 +74,22 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     })
     .all("*", (context) => server.app.fetch(context.req.raw, context.env));
 
-  const http = serve({ fetch: app.fetch, hostname: "127.0.0.1", port }) as HttpServer;
-  await once(http, "listening");
+  const http = await listen(app.fetch, "127.0.0.1", port).catch(async (error: unknown) => {
+    await close();
+    await database.drop?.();
+    throw error;
+  });
   if (ticking) server.jobs.start();
 
   return {
     ...server,
-    url: `http://127.0.0.1:${(http.address() as AddressInfo).port}`,
+    url: http.url,
     databaseUrl: database.url,
     clock,
+    push,
     setClock,
     async stop() {
-      http.close().closeAllConnections();
-      await close(once(http, "close"));
+      await close(http.drain(0));
       await database.drop?.();
     },
   };

@@ -53,6 +53,7 @@ create index on invites (restaurant_id);
 create table devices (
   id uuid primary key default gen_random_uuid(),
   name text not null,
+  token_hash text not null unique,
   -- Any request counts here, to the minute. Only a check-in counts as having synced.
   last_seen_at timestamptz not null,
   last_synced_at timestamptz not null,

@@ -60,6 +60,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     photos: databasePhotoStore(db),
   };
 
+  const alerts = await alertFeature(parts);
+  const partsWithAlerts = { ...parts, alerts };
   const features: Feature[] = [
     accountFeature(parts),
     { routes: [deviceRoutes(parts)] },
@@ -70,10 +72,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await readingFeature(parts),
     await reportFeature(parts),
     await posFeature(parts),
-    await alertFeature(parts),
+    alerts,
     await recognitionFeature(parts),
     await catalogFeature(parts),
-    await supportFeature(parts),
+    await supportFeature(partsWithAlerts),
   ];
   const factParts = { ...parts, entryListeners: features.flatMap(({ onEntry }) => onEntry ?? []) };
   const factRoutes = [kitchenRoutes(factParts), managerRoutes(factParts), feedRoutes(parts)];

@@ -6,7 +6,10 @@ import { ApiError } from "./ApiError.ts";
 
 export function answerError(log: Logger): ErrorHandler {
   return (error, context) => {
-    if (error instanceof ApiError) return context.json(error.problem, error.status);
+    if (error instanceof ApiError) {
+      context.header("retry-after", error.problem.details?.retryAfterSeconds?.toString());
+      return context.json(error.problem, error.status);
+    }
     // Hono's own refusals: malformed JSON, or the wrong content type.
     if (error instanceof HTTPException) {
       return context.json(

@@ -1,13 +1,11 @@
 import { problemSchema, type Endpoint, type ResponseOf } from "@holdline/core";
 import { OpenAPIHono, type RouteConfig } from "@hono/zod-openapi";
 import type { Context, MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
 import { z } from "zod";
+import { answerJson } from "./answerJson.ts";
 import { ApiError } from "./ApiError.ts";
 import type { Caller, DeviceCaller, HttpEnv, UserCaller } from "./caller.ts";
-
-export const MAX_JSON_BYTES = 256 * 1024;
-const MULTIPART_OVERHEAD_BYTES = 4096;
+import { limitBody } from "./limitBody.ts";
 
 type RouteEnv = HttpEnv & { Variables: { caller: Caller } };
 export type Routes = OpenAPIHono<RouteEnv>;
@@ -61,7 +59,7 @@ export function serve<const E extends Endpoint>(
       fields,
       context,
     } as Call<E>);
-    return answer instanceof Response ? answer : context.json(answer as object);
+    return answer instanceof Response ? answer : answerJson(context, answer);
   });
 }
 
@@ -110,17 +108,4 @@ function admit(callers: Caller["kind"] | "userOrDevice" = "user"): MiddlewareHan
     context.set("caller", caller);
     await next();
   };
-}
-
-function limitBody({ upload }: Endpoint): MiddlewareHandler {
-  const maxBytes = upload?.maxBytes ?? MAX_JSON_BYTES;
-  return bodyLimit({
-    maxSize: maxBytes + (upload ? MULTIPART_OVERHEAD_BYTES : 0),
-    onError() {
-      throw new ApiError("too_large", {
-        message: `The limit is ${maxBytes} bytes.`,
-        details: { maxBytes },
-      });
-    },
-  });
 }

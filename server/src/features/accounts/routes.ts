@@ -21,6 +21,7 @@ import { redeemResetCode } from "./resets.ts";
 import {
   beginSignIn,
   endSignInsOfUser,
+  findDeviceId,
   notePasswordOnDevice,
   refreshSignIn,
   signOut,
@@ -35,17 +36,9 @@ export function accountRoutes(parts: Base & { tokens: Tokens }): Routes {
   // Apart, since whoever needs a reset has just used up their tries at the password.
   const guessCode = guardGuesses(db, "reset codes");
 
-  /** A token that is no longer good mustn't keep its phone from signing in. */
-  async function deviceNamedBy(deviceToken: string = ""): Promise<string | null> {
-    const claims = await tokens.read(deviceToken);
-    const known =
-      claims?.kind === "device" &&
-      (await db.run("select from devices where id = $1", [claims.sub]));
-    return known ? claims.sub : null;
-  }
-
   async function signIn(userId: string, deviceToken?: string): Promise<SignIn> {
-    const deviceId = await deviceNamedBy(deviceToken);
+    // A device that the server doesn't know can still sign in, and then register again.
+    const deviceId = deviceToken ? await findDeviceId(db, deviceToken) : null;
     const now = clock.now();
     if (deviceId) await notePasswordOnDevice(db, { userId, deviceId }, now);
     const who = { userId, deviceId, method: "password" as const, onlyRestaurantId: null };

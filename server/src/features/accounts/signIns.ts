@@ -1,11 +1,10 @@
-import { hash, randomBytes } from "node:crypto";
 import type { Instant, SignIn } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
 import { changeShift } from "#features/alerts/shifts.ts";
 import { ApiError } from "#http/ApiError.ts";
 import type { UserCaller } from "#http/caller.ts";
 import { accountOf } from "./queries.ts";
-import type { Tokens } from "./tokens.ts";
+import { hashToken, randomToken, type Tokens } from "./tokens.ts";
 
 const IDLE_DAYS = 180;
 
@@ -19,12 +18,19 @@ async function answerWithTokens(
 ): Promise<SignIn> {
   const account = await accountOf(sql, row);
   const roles = account.memberships.map(({ restaurantId, role }) => [restaurantId, role]);
-  const token = await tokens.forUser(row.userId, row.signInId, Object.fromEntries(roles));
+  const token = await tokens.sign(row.userId, row.signInId, Object.fromEntries(roles));
   return { ...account, token, refreshToken, method: row.method, deviceId: row.deviceId };
 }
 
 export function findSignIn(sql: Sql, id: string): Promise<UserCaller | undefined> {
   return sql.first(`select ${COLUMNS} from sign_ins where id = $1`, [id]);
+}
+
+export async function findDeviceId(sql: Sql, token: string): Promise<string | null> {
+  const device = await sql.first<{ id: string }>("select id from devices where token_hash = $1", [
+    hashToken(token),
+  ]);
+  return device?.id ?? null;
 }
 
 export async function beginSignIn(
@@ -33,12 +39,12 @@ export async function beginSignIn(
   { userId, method, deviceId, onlyRestaurantId }: Omit<UserCaller, "kind" | "signInId">,
   now: Instant,
 ): Promise<SignIn> {
-  const refreshToken = randomBytes(32).toString("base64url");
+  const refreshToken = randomToken();
   const row = await sql.one<UserCaller>(
     `insert into sign_ins
        (user_id, method, device_id, only_restaurant_id, refresh_hash, signed_in_at, refreshed_at)
      values ($1, $2, $3, $4, $5, $6, $6) returning ${COLUMNS}`,
-    [userId, method, deviceId, onlyRestaurantId, hash("sha256", refreshToken), now],
+    [userId, method, deviceId, onlyRestaurantId, hashToken(refreshToken), now],
   );
   await changeShift(sql, { userId, restaurantId: onlyRestaurantId, onShift: true }, now);
   return answerWithTokens(sql, tokens, row, refreshToken);
@@ -52,7 +58,7 @@ export async function refreshSignIn(
 ): Promise<SignIn> {
   const row = await sql.first<UserCaller>(
     `update sign_ins set refreshed_at = $2 where refresh_hash = $1 returning ${COLUMNS}`,
-    [hash("sha256", refreshToken), now],
+    [hashToken(refreshToken), now],
   );
   if (!row) throw new ApiError("unauthenticated");
   return answerWithTokens(sql, tokens, row, refreshToken);

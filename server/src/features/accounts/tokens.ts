@@ -1,24 +1,16 @@
-import { webcrypto } from "node:crypto";
+import { hash, randomBytes, webcrypto } from "node:crypto";
 import { DAY_MS, idSchema, type Clock, type Role } from "@holdline/core";
 import { errors, jwtVerify, SignJWT } from "jose";
-import { z } from "zod";
 
 /** Each request checks the sign-in behind its token, so revoking one doesn't wait for this. */
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
 
-const claimsSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("user"), sub: idSchema, sid: idSchema }),
-  z.object({ kind: z.literal("device"), sub: idSchema }),
-]);
-export type Claims = z.infer<typeof claimsSchema>;
-
+/** The signed tokens of people's sign-ins. */
 export type Tokens = {
   /** The roles, by restaurant, are for the app to read. The server asks the database. */
-  forUser(userId: string, signInId: string, roles: Record<string, Role>): Promise<string>;
-  /** Never expires: a queue must drain however long it has waited. */
-  forDevice(deviceId: string): Promise<string>;
+  sign(userId: string, signInId: string, roles: Record<string, Role>): Promise<string>;
   /** Gives nothing for a token that is malformed, forged or expired. */
-  read(token: string): Promise<Claims | undefined>;
+  signInIdOf(token: string): Promise<string | undefined>;
 };
 
 export async function createTokens(secret: string, clock: Clock): Promise<Tokens> {
@@ -29,26 +21,40 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
     false,
     ["sign", "verify"],
   );
-  const token = (claims: Claims & { roles?: object }) =>
-    new SignJWT(claims).setProtectedHeader({ alg: "HS256" });
 
   return {
-    forUser: (sub, sid, roles) =>
-      token({ kind: "user", sub, sid, roles })
+    sign: (sub, sid, roles) =>
+      new SignJWT({ sub, sid, roles })
+        .setProtectedHeader({ alg: "HS256" })
         .setExpirationTime(new Date(Date.parse(clock.now()) + TOKEN_LIFE_MS))
         .sign(key),
-    forDevice: (sub) => token({ kind: "device", sub }).sign(key),
-    async read(text) {
+    async signInIdOf(token) {
       try {
-        const { payload } = await jwtVerify(text, key, {
+        const { payload } = await jwtVerify(token, key, {
           algorithms: ["HS256"],
           currentDate: new Date(clock.now()),
         });
-        return claimsSchema.parse(payload);
+        return idSchema.safeParse(payload.sid).data;
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined;
         throw error;
       }
     },
   };
+}
+
+/**
+ * For refreshing and for devices. It owes nothing to the secret and never expires, since a queue
+ * must drain however long it has waited. Only its hash is stored.
+ */
+export function randomToken(): string {
+  return randomBytes(32).toString("base64url");
+}
+
+export function hashToken(token: string): string {
+  return hash("sha256", token);
+}
+
+export function isSigned(token: string): boolean {
+  return token.includes(".");
 }

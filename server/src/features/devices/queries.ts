@@ -5,10 +5,15 @@ const LISTED_FOR_DAYS = 30;
 
 type Link = { restaurantId: string; deviceId: string };
 
-export async function insertDevice(sql: Sql, name: string, now: Instant): Promise<string> {
+export async function insertDevice(
+  sql: Sql,
+  device: { name: string; tokenHash: string },
+  now: Instant,
+): Promise<string> {
   const { id } = await sql.one<{ id: string }>(
-    "insert into devices (name, last_seen_at, last_synced_at) values ($1, $2, $2) returning id",
-    [name, now],
+    `insert into devices (name, token_hash, last_seen_at, last_synced_at)
+     values ($1, $2, $3, $3) returning id`,
+    [device.name, device.tokenHash, now],
   );
   return id;
 }

@@ -4,7 +4,7 @@ import {
   notePasswordOnDevice,
   placeSignIn,
 } from "#features/accounts/signIns.ts";
-import type { Tokens } from "#features/accounts/tokens.ts";
+import { hashToken, randomToken, type Tokens } from "#features/accounts/tokens.ts";
 import { authorize, requirePassword } from "#http/access.ts";
 import { ApiError } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
@@ -22,19 +22,20 @@ import {
 } from "./queries.ts";
 
 export function deviceRoutes(parts: Base & { tokens: Tokens }): Routes {
-  const { db, clock, tokens } = parts;
+  const { db, clock } = parts;
   const routes = createRoutes();
 
   serve(routes, endpoints.registerDevice, async ({ caller, body }) => {
     requirePassword(caller);
+    const deviceToken = randomToken();
     const id = await db.transaction(async (tx) => {
       const now = clock.now();
-      const deviceId = await insertDevice(tx, body.name, now);
+      const deviceId = await insertDevice(tx, { ...body, tokenHash: hashToken(deviceToken) }, now);
       await notePasswordOnDevice(tx, { userId: caller.userId, deviceId }, now);
       await placeSignIn(tx, caller.signInId, deviceId);
       return deviceId;
     });
-    return { id, deviceToken: await tokens.forDevice(id) };
+    return { id, deviceToken };
   });
 
   serve(routes, endpoints.checkInDevice, async ({ caller: { deviceId } }) => {
