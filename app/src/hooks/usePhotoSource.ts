@@ -1,8 +1,8 @@
+import { photoKeyOf } from "@holdline/core";
 import { skipToken, useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import type { PhotoSource } from "#services/log/photos.ts";
-import { useStore } from "zustand";
-import { photoKeyOf } from "@holdline/core";
 
 /** For `<Photo source>`: the phone's own copy until that is sent, and then the server's. */
 export function usePhotoSource(key: string | null | undefined): PhotoSource | undefined {
@@ -13,6 +13,7 @@ export function usePhotoSource(key: string | null | undefined): PhotoSource | un
   return useQuery({
     queryKey: ["photoSource", key, unsent],
     queryFn: key ? () => photos.source(key) : skipToken,
+    placeholderData: (last) => (last?.cacheKey === key ? last : undefined),
     networkMode: "always",
     // It holds a file's address or a person's token, and either can go stale.
     gcTime: 0,

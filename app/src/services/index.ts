@@ -3,8 +3,10 @@ import { createTransport } from "#api/transport.ts";
 import { openDatabase, type Database } from "#db/database.ts";
 import type { ServicePlatform } from "#platform/index.ts";
 import type { Cancel } from "#platform/system.ts";
+import { createAlerts, type Alerts } from "./alerts/index.ts";
 import { createAuth, type Auth } from "./auth/auth.ts";
 import { openVault } from "./auth/vault.ts";
+import { createCapture, type CaptureService } from "./capture/index.ts";
 import { createClock, type AppClock } from "./clock/clock.ts";
 import { createLog, type Log } from "./log/log.ts";
 import { createLogbook } from "./log/logbook.ts";
@@ -25,6 +27,8 @@ export type Services = {
   photos: LogPhotos;
   sync: Sync;
   thermometer: Thermometer;
+  capture: CaptureService;
+  alerts: Alerts;
   /** For the app in front: from now on the services keep themselves connected and up to date. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -69,6 +73,7 @@ export async function createServices(platform: ServicePlatform): Promise<Service
   });
   const thermometer = createThermometer({ platform, clock, recordPairing: log.recordPairing });
   const photos = createLogPhotos(platform, db, auth);
+  const alerts = createAlerts({ platform, api, db, clock, auth, log, preferences, sync });
   await bestEffort(photos.sweep());
 
   let stopWatching: Cancel | undefined;
@@ -82,6 +87,8 @@ export async function createServices(platform: ServicePlatform): Promise<Service
     photos,
     sync,
     thermometer,
+    capture: createCapture({ platform, api, db, clock, log, photos, thermometer }),
+    alerts,
     async start() {
       stopWatching?.();
       stopWatching = system.onActiveChange((inForeground) => {
@@ -89,14 +96,19 @@ export async function createServices(platform: ServicePlatform): Promise<Service
         else void bestEffort(db.use(clock.save));
       });
       sync.start();
+      alerts.start();
       await thermometer.start();
     },
     async stop() {
       stopWatching?.();
       sync.stop();
+      alerts.stop();
       await thermometer.stop();
     },
-    catchUp: sync.catchUp,
+    async catchUp() {
+      await sync.catchUp();
+      await alerts.catchUp();
+    },
   };
 }
 

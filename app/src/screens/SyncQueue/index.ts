@@ -1,3 +1,4 @@
+export { SyncNotice } from "./components/SyncNotice.tsx";
 export { SyncQueueScreen } from "./SyncQueueScreen.tsx";
 
 export type SyncQueueParams = undefined;

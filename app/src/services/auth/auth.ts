@@ -74,12 +74,13 @@ export async function createAuth(parts: AuthParts): Promise<Auth> {
   }
 
   async function admit(signIn: SignIn): Promise<void> {
-    const { device, link } = secrets();
-    if (!device) {
+    if (signIn.deviceId === null) {
       const body = { name: deviceName };
       const registered = await api.registerDevice({ body, token: signIn.token });
+      await vault.update("link", () => null);
       await vault.update("device", () => registered);
     }
+    const { link } = secrets();
     const managesHere = signIn.memberships.some(
       ({ restaurantId, role }) => restaurantId === link?.restaurantId && roleMay(role, "manage"),
     );

@@ -55,6 +55,11 @@ export function createCredentials(parts: PinParts, offlinePin: () => string): Cr
       if (!device) throw new AppError("unauthenticated");
       return device.deviceToken;
     },
-    renew: (staleToken) => renewUser(staleToken, jwtDecode(staleToken).sub),
+    async renew(staleToken) {
+      // A device's token never expires, so the server has lost the device. A password sign-in mends that.
+      if (staleToken === vault.store.getState().device?.deviceToken)
+        throw new AppError("unauthenticated", { status: 401 });
+      return renewUser(staleToken, jwtDecode(staleToken).sub);
+    },
   };
 }

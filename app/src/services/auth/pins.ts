@@ -77,6 +77,7 @@ export function checkPin(parts: PinParts, pin: string): Promise<NonNullable<Secr
         user: { id, name, locale, email: null, supportStaff: false },
         memberships: [{ restaurantId, restaurantName, role }],
         method: "pin",
+        deviceId: link.deviceId,
       };
     }
   });

@@ -26,8 +26,8 @@ import type { AppClock } from "../clock/clock.ts";
 import type { Logbook } from "./logbook.ts";
 import { findSession, sessionOf } from "./sessions.ts";
 
-/** The serial in the last pairing fact, against which the server checks the readings after it. */
-export const QUEUED_SERIAL = "queuedSerial";
+/** What the last pairing fact said. The server checks the readings after it against that. */
+export const QUEUED_PAIRING = "queuedPairing";
 
 type KitchenKind = "start" | "reading" | "step" | "batch" | "discard" | "off_line" | "submit";
 type Drafts = { [Kind in KitchenKind]: Omit<z.input<(typeof factSchemas)[Kind]>, keyof Envelope> };
@@ -83,10 +83,11 @@ export function createRecorder(parts: RecorderParts): Recorder {
     content: Partial<Envelope> & { serial: string },
     authorName: string,
   ): Promise<void> {
-    if ((await tables.values.get(QUEUED_SERIAL, z.unknown())) === content.serial) return;
+    const pairing = `${content.deviceId}/${content.serial}`;
+    if ((await tables.values.get(QUEUED_PAIRING, z.unknown())) === pairing) return;
     const fact = await seal(tables, { ...content, kind: "pairing" });
     await tables.queue.add(fact, { authorName, productName: null, place: null });
-    await tables.values.set(QUEUED_SERIAL, content.serial);
+    await tables.values.set(QUEUED_PAIRING, pairing);
   }
 
   async function write(work: (tables: Repositories) => Promise<Entry[]>): Promise<Entry[]> {

@@ -2,7 +2,7 @@ import { opensCorrection, refusalSchema, type Entry, type Receipt } from "@holdl
 import type { Repositories } from "#db/database.ts";
 import type { QueueItem } from "#db/schemas/queueItem.ts";
 import type { Change } from "../log/logbook.ts";
-import { QUEUED_SERIAL } from "../log/recorder.ts";
+import { QUEUED_PAIRING } from "../log/recorder.ts";
 import { readingFollowedBy } from "./dependsOn.ts";
 
 /** The server has the fact for good. A held one counts for nothing until it comes back in the feed. */
@@ -30,11 +30,11 @@ export async function settleRefused(
 ): Promise<Change> {
   const { fact } = item;
   await queue.update({ ...item, state: "refused", reason });
-  if (fact.kind === "pairing") await values.set(QUEUED_SERIAL, null);
+  if (fact.kind === "pairing") await values.set(QUEUED_PAIRING, null);
 
   const entry = await entries.find(fact.id);
   if (entry?.kind === "reading" && opensCorrection(entry)) {
-    const refusal = refusalSchema.safeParse(reason).data ?? "unknown_reading";
+    const refusal = refusalSchema.safeParse(reason).data ?? "not_permitted";
     return { put: [{ ...entry, refusal }] };
   }
   // Were its outcome dropped too, nobody could ever close such a correction.

@@ -31,6 +31,11 @@ export function createSyncStatus(): StoreApi<SyncStatus> {
 }
 
 export function afterTally(status: SyncStatus, tally: QueueTally): Partial<SyncStatus> {
-  const sent = tally.waiting && status.sent + Math.max(0, status.waiting - tally.waiting);
-  return { ...tally, sent, revision: status.revision + 1 };
+  const justSent = Math.max(0, status.waiting - tally.waiting);
+  return {
+    ...tally,
+    sent: tally.waiting && status.sent + justSent,
+    lastError: justSent > 0 ? null : status.lastError,
+    revision: status.revision + 1,
+  };
 }
