@@ -8,6 +8,7 @@ import type { HomeParams } from "#screens/Home/index.ts";
 import type { JoinRestaurantParams } from "#screens/JoinRestaurant/index.ts";
 import type { LogsParams } from "#screens/Logs/index.ts";
 import type { NewRestaurantParams } from "#screens/NewRestaurant/index.ts";
+import type { OpeningParams } from "#screens/Opening/index.ts";
 import type { PinPadParams } from "#screens/PinPad/index.ts";
 import type { ReadingParams } from "#screens/Reading/index.ts";
 import type { ReportsParams } from "#screens/Reports/index.ts";
@@ -44,6 +45,7 @@ export type RootParams = {
   Devices: DevicesParams;
   JoinRestaurant: JoinRestaurantParams;
   NewRestaurant: NewRestaurantParams;
+  Opening: OpeningParams;
   PinPad: PinPadParams;
   Reading: ReadingParams;
   ResetPassword: ResetPasswordParams;

@@ -80,3 +80,9 @@ export const TYPE = {
   note: { fontSize: 14, lineHeight: 20, fontWeight: "400" },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
 } satisfies Record<string, TextStyle>;
+
+export function complianceTone(percent: number | null): Tone {
+  if (percent === null) return "muted";
+  if (percent >= 90) return "primary";
+  return percent >= 70 ? "amber" : "danger";
+}

@@ -1,3 +1,4 @@
+import type { Locale } from "@holdline/core";
 import { createContext, use, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { errorText } from "#i18n/errorText.ts";
@@ -6,12 +7,12 @@ import { I18N } from "#i18n/index.ts";
 
 const FormatContext = createContext<Format | null>(null);
 
-type LocaleProviderProps = FormatStyle & { children: ReactNode };
+type LocaleProviderProps = Partial<FormatStyle> & { locale: Locale; children: ReactNode };
 
 export function LocaleProvider({
   locale,
-  timezone,
-  unit,
+  timezone = "UTC",
+  unit = "F",
   children,
 }: LocaleProviderProps): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { CARD_GAP, GUTTER } from "#constants/theme.ts";
+import { CARD_GAP, GUTTER, type Space } from "#constants/theme.ts";
 import { usePullToRefresh } from "./usePullToRefresh.ts";
 
 type ListProps<Item> = Pick<
@@ -11,6 +11,7 @@ type ListProps<Item> = Pick<
   items: readonly Item[];
   keyOf(item: Item): string;
   renderItem(item: Item, index: number): ReactNode;
+  gap?: Space;
   header?: ReactNode;
   footer?: ReactElement | null;
   empty?: ReactElement;
@@ -22,6 +23,7 @@ export function List<Item>({
   items,
   keyOf,
   renderItem,
+  gap = CARD_GAP,
   header,
   footer,
   empty,
@@ -29,6 +31,7 @@ export function List<Item>({
   ...rest
 }: ListProps<Item>): ReactNode {
   const refresh = usePullToRefresh(onRefresh);
+  const spaced = { gap: CARD_GAP, paddingBottom: gap };
   return (
     <FlashList
       // Otherwise an item that arrives at the top is added out of sight.
@@ -37,8 +40,8 @@ export function List<Item>({
       {...refresh}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
+      renderItem={({ item, index }) => <View style={spaced}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={spaced}>{header}</View> : null}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
       tabIndex={0}
@@ -50,5 +53,4 @@ export function List<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
-  item: { gap: CARD_GAP, paddingBottom: CARD_GAP },
 });

@@ -5,7 +5,7 @@ import { Button, type Action } from "../buttons/Button.tsx";
 import { Text } from "../typography/Text.tsx";
 import { Inline, Stack } from "./Stack.tsx";
 
-type SectionProps = { title: string; caption?: string; action?: Action; children: ReactNode };
+type SectionProps = { title: string; caption?: string; action?: Action; children?: ReactNode };
 
 export function Section({ title, caption, action, children }: SectionProps): ReactNode {
   return (

@@ -1,6 +1,49 @@
+import { endpoints, passwordSchema } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Screen } from "#components/index.ts";
+import { useTranslation } from "react-i18next";
+import { Button, Card, Screen, SubmitButton, Text, useSchemaForm } from "#components/index.ts";
+import { useServices } from "#contexts/ServicesProvider.tsx";
 
 export function ResetPasswordScreen(): ReactNode {
-  return <Screen title="ResetPassword" />;
+  const { t } = useTranslation("account");
+  const { auth } = useServices();
+  const navigation = useNavigation();
+  const form = useSchemaForm({
+    schema: endpoints.resetPassword.body,
+    defaultValues: { email: "", code: "", password: "" },
+    onSubmit: auth.resetPassword,
+  });
+
+  return (
+    <Screen
+      title={t("reset.title")}
+      footer={<SubmitButton form={form} label={t("reset.submit")} />}
+    >
+      <Card>
+        <Text>{t("reset.intro")}</Text>
+        <Button
+          variant="tinted"
+          icon="phone-outline"
+          label={t("reset.callBack")}
+          onPress={() => navigation.navigate("CallBack")}
+        />
+      </Card>
+      <form.AppField name="email">
+        {(field) => <field.Text label={t("fields.email")} kind="email" />}
+      </form.AppField>
+      <form.AppField name="code">
+        {(field) => <field.Text label={t("reset.code")} kind="code" />}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.Text
+            label={t("fields.newPassword")}
+            kind="newPassword"
+            hint={t("fields.passwordHint", { minimum: passwordSchema.minLength })}
+          />
+        )}
+      </form.AppField>
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+export { UnsentBanner } from "./components/UnsentBanner.tsx";
 export { SignInScreen } from "./SignInScreen.tsx";
 
 export type SignInParams = undefined;

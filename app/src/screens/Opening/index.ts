@@ -1,0 +1,3 @@
+export { OpeningScreen } from "./OpeningScreen.tsx";
+
+export type OpeningParams = undefined;
