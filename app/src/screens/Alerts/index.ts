@@ -1,5 +1,6 @@
 export { AlertsScreen } from "./AlertsScreen.tsx";
-
-export type AlertsParams = undefined;
-export { NoticeTaps } from "./NoticeTaps.tsx";
+export { NotificationsNotice } from "./components/NotificationsNotice.tsx";
 export { useUnreadCount } from "./hooks/useUnreadCount.ts";
+export { NoticeTaps } from "./NoticeTaps.tsx";
+
+export type AlertsParams = { digestId?: string } | undefined;

@@ -1,17 +1,20 @@
 import {
   correctionOf,
+  datesBetween,
   daysAfter,
   failuresIn,
   findArea,
+  instantAt,
   localDateOf,
   MINUTE_MS,
   minutesAfter,
   msBetween,
-  sessionsBetween,
+  sessionsOn,
   sessionState,
   toInstant,
   type Entry,
   type Instant,
+  type LocalDate,
   type Setup,
 } from "@holdline/core";
 
@@ -46,25 +49,33 @@ export function eventId(kind: Alarm["kind"], restaurantId: string, at: Instant):
 export function planAlarms(setup: Setup, log: readonly Entry[], duty: Duty, now: Instant): Alarm[] {
   const onShiftAt = (at: Instant) =>
     duty.shiftEndsAt !== null && now < duty.shiftEndsAt && at < duty.shiftEndsAt;
-  const isCarried = ({ kind, at }: Cue) =>
+  const isCarried = ({ kind, at }: Pick<Cue, "kind" | "at">) =>
     kind === "missed" ? duty.manager && onShiftAt(at) : duty.sharedDevice || onShiftAt(at);
-  const cues = [...sessionCues(setup, log, now), ...retempCues(log, now)]
-    .filter(isCarried)
-    .sort((one, other) => msBetween(other.at, one.at));
-
   const alarms = new Map<string, Alarm>();
-  for (const { kind, at, subject } of cues) {
-    const id = eventId(kind, setup.restaurantId, at);
-    alarms.set(id, { id, kind, at, subjects: [...(alarms.get(id)?.subjects ?? []), subject] });
+  function add(cues: Cue[]): void {
+    for (const { kind, at, subject } of cues.filter(isCarried)) {
+      const id = eventId(kind, setup.restaurantId, at);
+      alarms.set(id, { id, kind, at, subjects: [...(alarms.get(id)?.subjects ?? []), subject] });
+    }
   }
-  const all = [...alarms.values()];
+
+  add(retempCues(log, now));
+  const today = localDateOf(now, setup.timezone);
+  for (const date of datesBetween(daysAfter(today, -1), daysAfter(today, DAYS_AHEAD))) {
+    // The plan is made again after each capture, so it looks no further than it must.
+    const midnight = instantAt(date, "00:00", setup.timezone);
+    const sooner = [...alarms.values()].filter(({ at }) => now < at && at < midnight);
+    if (sooner.length >= MAX_SCHEDULED || !isCarried({ kind: "due", at: midnight })) break;
+    add(sessionCues(setup, date, log, now));
+  }
+
+  const all = [...alarms.values()].sort((one, other) => msBetween(other.at, one.at));
   return all.slice(0, all.filter(({ at }) => at <= now).length + MAX_SCHEDULED);
 }
 
-function sessionCues(setup: Setup, log: readonly Entry[], now: Instant): Cue[] {
-  const today = localDateOf(now, setup.timezone);
+function sessionCues(setup: Setup, date: LocalDate, log: readonly Entry[], now: Instant): Cue[] {
   const submits = log.filter(({ kind }) => kind === "submit");
-  return sessionsBetween(setup, daysAfter(today, -1), daysAfter(today, DAYS_AHEAD))
+  return sessionsOn(setup, date)
     .filter((session) => sessionState(session, setup, submits, now).status !== "submitted")
     .flatMap(({ id, areaId, dueAt, deadline }): Cue[] => {
       const subject = { id, name: findArea(setup, areaId)?.name ?? "", deadline };

@@ -75,8 +75,11 @@ async function troubleAt(
     `select s.id, s.restaurant_id, areas.name as area_name, date, due_at, deadline, started_at,
        submitted_at
      from sessions s join areas on areas.id = area_id
-     where s.restaurant_id = any($1) and date = $2 order by due_at, areas.name`,
-    [restaurantIds, date],
+     where s.restaurant_id = any($1) and date between $2::date - 1 and $2
+       -- With a long grace, a session can be missed after its own day's digest.
+       and (date = $2 or deadline > $3)
+     order by due_at, areas.name`,
+    [restaurantIds, date, morningAfter(daysAfter(date, -1), places)],
   );
   const missed = sessions.filter((session) => {
     const { status, late } = statusAt(session, now);
