@@ -27,25 +27,35 @@ export class Refused extends Error {
   }
 }
 
-export function createClient(serverUrl: string, token?: string): Client {
-  async function call(
-    endpoint: Endpoint,
-    request: AnyRequest<Blob> & Options = {},
-  ): Promise<unknown> {
-    const url = new URL(pathOf(endpoint, request.params), serverUrl);
-    for (const [name, value] of Object.entries(request.query ?? {})) {
-      if (value !== undefined) url.searchParams.set(name, String(value));
-    }
-    const headers = new Headers(request.headers);
-    if (token) headers.set("authorization", `Bearer ${token}`);
-    if (request.body) headers.set("content-type", "application/json");
+type Request = AnyRequest<Blob> & Options;
 
-    const method = endpoint.method.toUpperCase();
-    const response = await fetch(url, { method, headers, body: bodyOf(endpoint, request) });
+export function send(
+  serverUrl: string,
+  token: string | undefined,
+  endpoint: Endpoint,
+  request: Request = {},
+): Promise<Response> {
+  const url = new URL(pathOf(endpoint, request.params), serverUrl);
+  for (const [name, value] of Object.entries(request.query ?? {})) {
+    if (value !== undefined) url.searchParams.set(name, String(value));
+  }
+  const headers = new Headers(request.headers);
+  if (token) headers.set("authorization", `Bearer ${token}`);
+  if (request.body) headers.set("content-type", "application/json");
+  const method = endpoint.method.toUpperCase();
+  return fetch(url, { method, headers, body: bodyOf(endpoint, request) });
+}
+
+export function routeOf({ method, path }: Pick<Endpoint, "method" | "path">): string {
+  return `${method.toUpperCase()} ${path}`;
+}
+
+export function createClient(serverUrl: string, token?: string): Client {
+  async function call(endpoint: Endpoint, request?: Request): Promise<unknown> {
+    const response = await send(serverUrl, token, endpoint, request);
     const answer: unknown = await response.json();
-    if (!response.ok)
-      throw new Refused(`${method} ${endpoint.path}`, response.status, problemSchema.parse(answer));
-    return endpoint.response.parse(answer);
+    if (response.ok) return endpoint.response.parse(answer);
+    throw new Refused(routeOf(endpoint), response.status, problemSchema.parse(answer));
   }
 
   const methods = Object.entries(endpoints).map(([name, endpoint]) => [

@@ -16,11 +16,11 @@ export class NoDatabaseError extends Error {
   }
 }
 
-async function asAdmin(statement: string, values?: string[]): Promise<pg.QueryResult> {
+async function asAdmin(statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: ADMIN_URL, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    return await client.query(statement, values);
+    await client.query(statement);
   } catch (error) {
     throw new NoDatabaseError(error as Error);
   } finally {
@@ -28,22 +28,12 @@ async function asAdmin(statement: string, values?: string[]): Promise<pg.QueryRe
   }
 }
 
-export type ScratchDatabase = { name: string; url: string; drop(): Promise<unknown> };
-
-function scratchDatabase(name: string): ScratchDatabase {
-  const url = new URL(ADMIN_URL);
-  url.pathname = `/${name}`;
-  const drop = () => asAdmin(`drop database ${pg.escapeIdentifier(name)} with (force)`);
-  return { name, url: url.href, drop };
-}
+export type ScratchDatabase = { url: string; drop(): Promise<void> };
 
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `holdline_${randomBytes(6).toString("hex")}`;
   await asAdmin(`create database ${name} template template0 encoding 'UTF8'`);
-  return scratchDatabase(name);
-}
-
-export async function findScratchDatabase(name: string): Promise<ScratchDatabase | null> {
-  const { rowCount } = await asAdmin("select from pg_database where datname = $1", [name]);
-  return rowCount ? scratchDatabase(name) : null;
+  const url = new URL(ADMIN_URL);
+  url.pathname = `/${name}`;
+  return { url: url.href, drop: () => asAdmin(`drop database ${name} with (force)`) };
 }

@@ -12,8 +12,7 @@ export type ProxyOptions = {
 /** An IPv6 subscriber has a whole /64 to pick addresses from. */
 function subscriberOf(address: string): string {
   if (!ipaddr.isValid(address)) return "unknown";
-  const parsed = ipaddr.process(address);
-  return "parts" in parsed ? parsed.parts.slice(0, 4).join(":") : parsed.toString();
+  return ipaddr.process(address).toNormalizedString().split(":", 4).join(":");
 }
 
 export function locateClients({

@@ -8,16 +8,26 @@ const MULTIPART_OVERHEAD_BYTES = 4096;
 
 export function limitBody({ upload }: Endpoint): MiddlewareHandler {
   const maxBytes = upload?.maxBytes ?? MAX_JSON_BYTES;
+  const maxSize = maxBytes + (upload ? MULTIPART_OVERHEAD_BYTES : 0);
+
+  function refuse(): never {
+    const message = `The limit is ${maxBytes} bytes.`;
+    throw new ApiError("too_large", { message, details: { maxBytes } });
+  }
+
   const measure = bodyLimit({
-    maxSize: maxBytes + (upload ? MULTIPART_OVERHEAD_BYTES : 0),
-    onError() {
-      throw new ApiError("too_large", {
-        message: `The limit is ${maxBytes} bytes.`,
-        details: { maxBytes },
-      });
+    maxSize,
+    onError(context) {
+      // With half a body unread, the connection is no use for another request.
+      context.header("connection", "close");
+      return refuse();
     },
   });
+
   // Measuring turns the body into a web stream, which is slow. Node holds a body to its stated length.
-  return (context, next) =>
-    Number(context.req.header("content-length")) <= maxBytes ? next() : measure(context, next);
+  return (context, next) => {
+    const statedLength = context.req.header("content-length");
+    if (statedLength === undefined) return measure(context, next);
+    return Number(statedLength) > maxSize ? refuse() : next();
+  };
 }

@@ -32,3 +32,8 @@ export async function listen(fetch: Fetch, host: string, port: number): Promise<
     },
   };
 }
+
+/** It keeps listening, since npm and a terminal can each pass the same signal on. */
+export function stopSignal(): Promise<string> {
+  return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+}
