@@ -63,9 +63,16 @@ function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
 }
 
 export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+  });
   // Unheard, a dropped connection would end the process. The pool opens another when it needs one.
-  const noteLoss = (err: Error) => log.warn({ cause: err.message }, "Lost a database connection");
+  function noteLoss({ message }: Error): void {
+    if (!pool.ending) log.warn({ cause: message }, "Lost a database connection");
+  }
   pool.on("connect", (client) => client.on("error", noteLoss));
   pool.on("error", () => {});
 
