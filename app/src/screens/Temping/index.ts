@@ -1,3 +1,15 @@
+export { CaptureControl } from "./components/CaptureControl.tsx";
+export { LiveReading } from "./components/LiveReading.tsx";
+export { ManualSheet } from "./components/ManualSheet.tsx";
+export { OffLineSheet } from "./components/OffLineSheet.tsx";
+export { ResultCard } from "./components/ResultCard.tsx";
+export { SessionGone } from "./components/SessionGone.tsx";
+export { ThumbButton } from "./components/ThumbButton.tsx";
+export { Thumbnail } from "./components/Thumbnail.tsx";
+export { Viewfinder } from "./components/Viewfinder.tsx";
+export { useSessionWords } from "./hooks/useSessionWords.ts";
+export { useCapture, useShutter } from "./hooks/useShutter.ts";
+export { PHASE_EMBLEMS, phaseOf } from "./phase.ts";
 export { TempingScreen } from "./TempingScreen.tsx";
 
 export type TempingParams = { sessionId: string };

@@ -1,0 +1,118 @@
+import { findArea, isUnresolved, msBetween, type Correction, type Instant } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ConfirmSheet, Inline, ProgressBar, Screen, Text } from "#components/index.ts";
+import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { useServices } from "#contexts/ServicesProvider.tsx";
+import { useSetup } from "#hooks/useLog.ts";
+import { ResultCard } from "#screens/Temping/index.ts";
+import { Advice } from "./Advice.tsx";
+import { Retemps } from "./Retemps.tsx";
+import { Steps } from "./Steps.tsx";
+
+type WorkflowProps = {
+  correction: Correction;
+  now: Instant;
+  onRetemp(): void;
+  onPhoto(stepIndex: number): void;
+};
+
+export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps): ReactNode {
+  const { t } = useTranslation("correction");
+  const format = useFormat();
+
+  const { reading } = correction;
+  const area = findArea(useSetup(), reading.areaId);
+
+  return (
+    <Screen
+      title={t("title")}
+      subtitle={[area?.name, format.time(reading.at)].join(" · ")}
+      toolbar={correction.nextAttempt && <TimeLeft correction={correction} now={now} />}
+      footer={<Actions correction={correction} onRetemp={onRetemp} />}
+    >
+      <ResultCard reading={reading} />
+      <Advice correction={correction} />
+      <Retemps correction={correction} />
+      <Steps
+        correction={correction}
+
+        onPhoto={onPhoto}
+      />
+    </Screen>
+  );
+}
+
+function TimeLeft({ correction, now }: Pick<WorkflowProps, "correction" | "now">): ReactNode {
+  const { t } = useTranslation(["correction", "temping"]);
+  const format = useFormat();
+  const { reading, deadline } = correction;
+  const leftMs = msBetween(now, deadline);
+  const label = t("deadline", { time: format.time(deadline) });
+  return (
+    <>
+      <Inline justify="between">
+        <Text variant="label">{label}</Text>
+        <Text variant="label" tone="hot" tabular>
+          {t("temping:session.left", { duration: format.duration(leftMs) })}
+        </Text>
+      </Inline>
+      <ProgressBar value={leftMs / msBetween(reading.at, deadline)} label={label} tone="hot" />
+    </>
+  );
+}
+
+function Actions({
+  correction,
+  onRetemp,
+}: Pick<WorkflowProps, "correction" | "onRetemp">): ReactNode {
+  const { t } = useTranslation("correction");
+  const { log } = useServices();
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const { reading, nextAttempt, asksAboutBatch, discardAdvised } = correction;
+  const discardLeads = !nextAttempt || (discardAdvised && nextAttempt.kind !== "second_look");
+
+  return (
+    <>
+      {isUnresolved(correction) ? (
+        <>
+          <Inline align="stretch">
+            <Button
+              label={t("discard.action")}
+              icon="delete-outline"
+              tone="danger"
+              variant={discardLeads ? "filled" : "tinted"}
+              grow
+              onPress={() => setAsking(true)}
+            />
+            {nextAttempt && (
+              <Button
+                label={t("retemp.action")}
+                icon="thermometer"
+                variant={discardLeads ? "tinted" : "filled"}
+                disabled={asksAboutBatch}
+                grow
+                onPress={onRetemp}
+              />
+            )}
+          </Inline>
+          <Button label={t("carryOn")} variant="plain" compact onPress={navigation.goBack} />
+        </>
+      ) : (
+        <Button label={t("continue")} onPress={navigation.goBack} />
+      )}
+      <ConfirmSheet
+        open={asking}
+        title={t("discard.title", { product: reading.productName })}
+        text={t(reading.rule.kind === "refuse" ? "discard.refusedText" : "discard.text")}
+        confirmLabel={t("discard.confirm")}
+        onConfirm={() =>
+          log.record({ kind: "discard", sessionId: reading.sessionId, readingId: reading.id })
+        }
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { SessionState } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import type { TFunction } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ErrorBanner, Inline, Text, useSnackbar } from "#components/index.ts";
+import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
+
+function obstacleOf(state: SessionState, t: TFunction<"temping">): string | null {
+  const { complete, remaining, corrections, progress } = state;
+  if (complete) return null;
+  if (remaining.length > 0) return t("summary.needsItems", { count: remaining.length });
+  if (progress.done === 0) return t("summary.needsOne");
+  const open = corrections.filter(({ outcome }) => outcome === "open");
+  return t("summary.needsOutcomes", { count: open.length });
+}
+
+export function Submit({ state }: { state: SessionState }): ReactNode {
+  const { t } = useTranslation("temping");
+  const { log } = useServices();
+  const { ui } = usePlatform();
+  const navigation = useNavigation();
+  const snackbar = useSnackbar();
+  const sessionId = state.session.id;
+  const obstacle = obstacleOf(state, t);
+
+  const submit = useMutation({
+    async mutationFn() {
+      await log.record({ kind: "submit", sessionId });
+      ui.haptic("success");
+      snackbar.success(
+        t(state.status === "missed" ? "summary.submittedLate" : "summary.submitted"),
+      );
+      navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    },
+  });
+
+  return (
+    <>
+      <ErrorBanner error={submit.error} />
+      {obstacle && (
+        <Text variant="label" tone="muted" align="center" role="status">
+          {obstacle}
+        </Text>
+      )}
+      <Inline align="stretch">
+        {(state.remaining.length > 0 || state.progress.done === 0) && (
+          <Button
+            label={t("summary.keepTemping")}
+            variant="tinted"
+            grow
+            onPress={() => navigation.navigate("Temping", { sessionId }, { pop: true })}
+          />
+        )}
+        <Button
+          label={t("summary.submit")}
+          icon="check"
+          busy={submit.isPending}
+          disabled={!state.complete}
+          grow
+          onPress={submit.mutate}
+        />
+      </Inline>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Product } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { match, P } from "ts-pattern";
+import { Banner, Button, Inline, Stack, type Action } from "#components/index.ts";
+import { useServices } from "#contexts/ServicesProvider.tsx";
+import { useThermometer } from "#hooks/useThermometer.ts";
+import type { ThermometerState } from "#services/thermometer/index.ts";
+import type { Shutter } from "../hooks/useShutter.ts";
+import { ThumbButton } from "./ThumbButton.tsx";
+
+type Trouble = "unpaired" | "bluetooth" | "connecting" | "faulty" | "disconnected";
+
+function troubleOf(thermometer: ThermometerState): Trouble | null {
+  return match(thermometer)
+    .returnType<Trouble | null>()
+    .with({ status: "connected" }, () => null)
+    .with({ status: "unpaired" }, () => "unpaired")
+    .with({ bluetooth: P.not(P.union("on", null)) }, () => "bluetooth")
+    .with({ status: "connecting" }, () => "connecting")
+    .with({ status: "disconnected" }, ({ faulty }) => (faulty ? "faulty" : "disconnected"))
+    .exhaustive();
+}
+
+type CaptureControlProps = {
+  shutter: Shutter;
+  next?: Product;
+  beside?: Action;
+  onManual(): void;
+};
+
+/** Capture; or, with no thermometer connected, why not and the ways on. */
+export function CaptureControl({
+  shutter,
+  next,
+  beside,
+  onManual,
+}: CaptureControlProps): ReactNode {
+  const { t } = useTranslation("temping");
+  const { thermometer } = useServices();
+  const navigation = useNavigation();
+  const trouble = useThermometer(troubleOf);
+
+  if (trouble === null) {
+    return (
+      <Inline align="stretch">
+        {beside && <Button {...beside} variant="tinted" />}
+        <Stack grow>
+          <ThumbButton
+            label={t("capture")}
+            caption={next?.name}
+            icon="camera-iris"
+            busy={shutter.busy}
+            disabled={!shutter.ready}
+            onPress={shutter.press}
+          />
+        </Stack>
+      </Inline>
+    );
+  }
+
+  const toPairing = () => navigation.navigate("Thermometer");
+  const remedy = match(trouble)
+    .returnType<Action>()
+    .with("unpaired", () => ({ label: t("thermometer.pair"), onPress: toPairing }))
+    .with("bluetooth", () => ({ label: t("thermometer.fix"), onPress: toPairing }))
+    .with("connecting", "faulty", "disconnected", () => ({
+      label: t("thermometer.reconnect"),
+      busy: trouble === "connecting",
+      onPress: thermometer.reconnect,
+    }))
+    .exhaustive();
+  return (
+    <>
+      <Banner
+        icon="thermometer-off"
+        title={t(`thermometer.${trouble}`)}
+        actions={[remedy, { label: t("manualEntry"), onPress: onManual }]}
+      />
+      {beside && <Button {...beside} variant="tinted" />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { loggedReadings, type Entry } from "@holdline/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge, Card, Inline, Stack, Text, VerdictBadge } from "#components/index.ts";
+import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { useEntries } from "#hooks/useLog.ts";
+import { Degrees } from "./Degrees.tsx";
+import { Thumbnail } from "./Thumbnail.tsx";
+
+export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNode {
+  const { t } = useTranslation("temping");
+  const format = useFormat();
+  const { id, productName, tempF, limits, inRange, photoKey, source } = reading;
+  const tone = inRange ? "primary" : "danger";
+  const about = useEntries().filter((entry) => "readingId" in entry && entry.readingId === id);
+  const [logged] = loggedReadings([reading, ...about], reading.at);
+
+  return (
+    <View role="status" aria-label={t("result.title")} aria-live="polite">
+      <Card tone={tone} gap={8}>
+        <Inline gap={12}>
+          <Stack gap={0} grow>
+            <Text variant="strong">{productName}</Text>
+            <Degrees tempF={tempF} limits={limits} tone={tone} />
+          </Stack>
+          {photoKey && <Thumbnail photoKey={photoKey} size={64} label={productName} />}
+        </Inline>
+        <Inline justify="between" wrap>
+          <VerdictBadge inRange={inRange} large />
+          <Text variant="note">{t("result.limit", { limits: format.limits(limits) })}</Text>
+        </Inline>
+        {source === "manual" && (
+          <Inline gap={4} wrap>
+            <Badge tone="amber" icon="pencil-outline" label={t("result.manual")} />
+            {logged?.awaitsApproval && <Badge tone="amber" label={t("result.awaitsApproval")} />}
+          </Inline>
+        )}
+      </Card>
+    </View>
+  );
+}
