@@ -1,4 +1,8 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+  type Route,
+} from "@react-navigation/native";
 import type { AlertsParams } from "#screens/Alerts/index.ts";
 import type { CallBackParams } from "#screens/CallBack/index.ts";
 import type { CatalogParams } from "#screens/Catalog/index.ts";
@@ -64,6 +68,8 @@ export type RootParams = {
   Temping: TempingParams;
   Thermometer: ThermometerParams;
 };
+
+export type ScreenProps<Params extends object | undefined> = { route: Route<string, Params> };
 
 /** For navigating from outside a screen, as a tapped notification does. */
 export const navigationRef = createNavigationContainerRef<RootParams>();

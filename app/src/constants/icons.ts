@@ -1,5 +1,5 @@
 import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { AreaType, Holding } from "@holdline/core";
+import type { AreaType, Holding, Role, RuleKind } from "@holdline/core";
 import type { Tone } from "./theme.ts";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -17,4 +17,17 @@ export const HOLDING_EMBLEMS: Record<Holding, Emblem> = {
   hot: { icon: "fire", tone: "hot" },
   chilled: { icon: "fridge-outline", tone: "cold" },
   frozen: { icon: "snowflake", tone: "cold" },
+};
+
+export const RULE_EMBLEMS: Record<RuleKind, Emblem> = {
+  reheat: { icon: "pot-steam-outline", tone: "hot" },
+  chill: { icon: "fridge-outline", tone: "cold" },
+  refuse: { icon: "truck-remove-outline", tone: "amber" },
+  discard: { icon: "trash-can-outline", tone: "danger" },
+};
+
+export const ROLE_EMBLEMS: Record<Role, Emblem> = {
+  crew: { icon: "chef-hat", tone: "hot" },
+  manager: { icon: "clipboard-account-outline", tone: "primary" },
+  franchisee: { icon: "briefcase-outline", tone: "cold" },
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import type { IconName } from "#constants/icons.ts";
 import { GUTTER, RADIUS, TOUCH, type Tone } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
@@ -39,27 +39,40 @@ export function Chip({
   );
 }
 
+function RadioChips<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  return options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      icon={option.icon}
+      checked={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+}
+
+/** One choice among chips that wrap, so that all are in sight. */
+export function ChipGroup<Value>(choice: ChoiceProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={choice.label} style={styles.group}>
+      <RadioChips {...choice} />
+    </View>
+  );
+}
+
 /** One choice among chips that scroll sideways, out to the screen's edges. */
-export function ChipBar<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function ChipBar<Value>(choice: ChoiceProps<Value>): ReactNode {
   return (
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      aria-label={choice.label}
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          checked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <RadioChips {...choice} />
     </ScrollView>
   );
 }
@@ -75,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderRadius: RADIUS.round,
   },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   bar: { flexGrow: 0, marginHorizontal: -GUTTER },
   chips: { gap: 8, paddingHorizontal: GUTTER },
 });

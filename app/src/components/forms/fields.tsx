@@ -1,6 +1,7 @@
 import { createFormHookContexts, useStore, type AnyFieldApi } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ChipGroup } from "../buttons/Chip.tsx";
 import type { ChoiceProps } from "./choice.ts";
 import { RadioGroup } from "./ChoiceRow.tsx";
 import { issueText } from "./issueText.ts";
@@ -59,6 +60,7 @@ function bindChoice(Control: typeof RadioGroup): (props: BoundChoiceProps) => Re
 export const fieldComponents = {
   Text: BoundText,
   Radios: bindChoice(RadioGroup),
+  Chips: bindChoice(ChipGroup),
   Segmented: bindChoice(Segmented),
   Custom: BoundCustom,
 };

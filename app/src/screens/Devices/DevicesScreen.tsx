@@ -1,6 +1,155 @@
-import type { ReactNode } from "react";
-import { Screen } from "#components/index.ts";
+import { MINUTE_MS, type ListedDevice } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  EmptyCard,
+  QueryView,
+  Screen,
+  Section,
+  Sheet,
+  Text,
+  useSheets,
+} from "#components/index.ts";
+import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
+import { useAuth, useRestaurantId } from "#hooks/useAuth.ts";
+import { IDLE_MS } from "#hooks/useIdleLock.ts";
+import { PinForm, useTeam } from "#screens/Team/index.ts";
+import { DeviceNameForm } from "./components/DeviceNameForm.tsx";
+import { DeviceRow } from "./components/DeviceRow.tsx";
 
 export function DevicesScreen(): ReactNode {
-  return <Screen title="Devices" />;
+  const { t } = useTranslation(["team", "common"]);
+  const { api, auth } = useServices();
+  const { system } = usePlatform();
+  const { person, link, deviceId } = useAuth();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const id = useRestaurantId();
+  const members = useTeam().data?.members;
+  const sheets = useSheets<"link" | "pin" | "edit" | "unlink">();
+  const [chosen, setChosen] = useState<ListedDevice | null>(null);
+  const devices = useQuery({
+    queryKey: ["devices", id],
+    queryFn: () => api.listDevices({ params: { id } }),
+    select: (answer) => ({
+      shared: answer.devices.filter(({ linkedAt }) => linkedAt !== null),
+      personal: answer.devices.filter(({ linkedAt }) => linkedAt === null),
+    }),
+    refetchInterval: MINUTE_MS,
+  });
+
+  const me = members?.find(({ userId }) => userId === person?.id);
+  const linkedHere = link?.restaurantId === id;
+  const finish = () => devices.refetch().then(sheets.close);
+  const unlink = (device: ListedDevice) =>
+    device.id === deviceId
+      ? auth.unlinkDevice()
+      : api.unlinkDevice({ params: { id, deviceId: device.id } });
+
+  return (
+    <Screen
+      title={t("devices.title")}
+      onRefresh={devices.refetch}
+      footer={
+        !link && (
+          <Button
+            icon="link-variant"
+            label={t("devices.link")}
+            onPress={() => sheets.open("link")}
+          />
+        )
+      }
+    >
+      {link && !linkedHere && (
+        <Banner tone="cold" title={t("devices.linkedElsewhere", { name: link.restaurantName })} />
+      )}
+      {linkedHere && me?.hasPin === false && (
+        <Banner icon="dialpad" title={t("devices.ownPin")} onPress={() => sheets.open("pin")} />
+      )}
+      {linkedHere && members?.every((member) => member === me || !member.hasPin) && (
+        <Banner
+          tone="cold"
+          icon="account-group-outline"
+          title={t("devices.crewPins")}
+          onPress={() => navigation.navigate("Team")}
+        />
+      )}
+      <QueryView query={devices}>
+        {({ shared, personal }) => (
+          <>
+            <Section title={t("devices.shared")}>
+              {shared.length === 0 && (
+                <EmptyCard
+                  icon="tablet-cellphone"
+                  title={t("devices.none")}
+                  text={t("devices.noneText")}
+                />
+              )}
+              {shared.map((device) => (
+                <DeviceRow
+                  key={device.id}
+                  device={device}
+                  onPress={() => {
+                    setChosen(device);
+                    sheets.open("edit");
+                  }}
+                />
+              ))}
+            </Section>
+            {personal.length > 0 && (
+              <Section title={t("devices.personal")}>
+                {personal.map((device) => (
+                  <DeviceRow key={device.id} device={device} />
+                ))}
+              </Section>
+            )}
+          </>
+        )}
+      </QueryView>
+
+      <Sheet {...sheets.propsOf("link")} title={t("devices.link")}>
+        <Text tone="muted">{t("devices.linkText", { idle: format.duration(IDLE_MS) })}</Text>
+        <DeviceNameForm
+          name={system.deviceName}
+          submitLabel={t("devices.linkConfirm")}
+          onSave={(name) => auth.linkDevice(name).then(finish)}
+        />
+      </Sheet>
+      <Sheet {...sheets.propsOf("pin")} title={t("pin.new")} caption={me?.name}>
+        {me && <PinForm member={me} onDone={sheets.close} />}
+      </Sheet>
+      {chosen && (
+        <>
+          <Sheet {...sheets.propsOf("edit")} title={chosen.name}>
+            <DeviceNameForm
+              name={chosen.name}
+              submitLabel={t("common:actions.save")}
+              onSave={(name) =>
+                api.linkDevice({ params: { id, deviceId: chosen.id }, body: { name } }).then(finish)
+              }
+            />
+            <Button
+              variant="plain"
+              tone="danger"
+              label={t("devices.unlink")}
+              onPress={() => sheets.open("unlink")}
+            />
+          </Sheet>
+          <ConfirmSheet
+            {...sheets.propsOf("unlink")}
+            title={t("devices.unlinkQuestion", { name: chosen.name })}
+            text={t("devices.unlinkText")}
+            confirmLabel={t("devices.unlink")}
+            onConfirm={() => unlink(chosen).then(finish)}
+          />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,66 @@
-import type { ReactNode } from "react";
-import { Screen } from "#components/index.ts";
+import { endpoints } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Screen, Sheet, SubmitButton, useSchemaForm } from "#components/index.ts";
+import { useAuth } from "#hooks/useAuth.ts";
+import { SignOut } from "#screens/Settings/index.ts";
+import { TimezoneField } from "#screens/Setup/index.ts";
+import { useRoleOptions } from "#screens/Team/index.ts";
+import { PresetForm, type RestaurantBasics } from "./components/PresetForm.tsx";
+
+const schema = endpoints.createRestaurant.body.pick({ name: true, role: true, timezone: true });
 
 export function NewRestaurantScreen(): ReactNode {
-  return <Screen title="NewRestaurant" />;
+  const { t } = useTranslation("setup");
+  const navigation = useNavigation();
+  const isFirst = useAuth().memberships.length === 0;
+  const [basics, setBasics] = useState<RestaurantBasics | null>(null);
+  const roles = useRoleOptions(schema.shape.role.unwrap().options);
+  const form = useSchemaForm({
+    schema,
+    defaultValues: {
+      name: "",
+      role: "manager",
+      timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    onSubmit: setBasics,
+  });
+
+  const footer = (
+    <>
+      <SubmitButton form={form} label={t("create.next")} />
+      <Button
+        variant="plain"
+        label={t("create.invited")}
+        onPress={() => navigation.navigate("JoinRestaurant")}
+      />
+    </>
+  );
+
+  return (
+    <SignOut>
+      {(signOut) => (
+        <Screen title={t("create.title")} right={isFirst ? signOut : null} footer={footer}>
+          <form.AppField name="name">
+            {(field) => <field.Text label={t("restaurant.name")} kind="name" />}
+          </form.AppField>
+          <form.AppField name="timezone">
+            {(field) => <TimezoneField value={field.state.value} onChange={field.handleChange} />}
+          </form.AppField>
+          <form.AppField name="role">
+            {(field) => <field.Radios label={t("create.role")} options={roles} />}
+          </form.AppField>
+          <Sheet
+            open={basics !== null}
+            title={t("create.limits")}
+            caption={t("create.limitsHint")}
+            onClose={() => setBasics(null)}
+          >
+            {basics && <PresetForm basics={basics} />}
+          </Sheet>
+        </Screen>
+      )}
+    </SignOut>
+  );
 }

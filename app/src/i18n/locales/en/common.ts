@@ -12,6 +12,7 @@ export const common = {
     remove: "Remove",
     retry: "Try again",
     save: "Save",
+    copy: "Copy",
   },
   tabs: {
     Home: "Home",
@@ -87,6 +88,11 @@ export const common = {
     offline: "No connection",
     notLoaded: "This didn’t load",
     unexpected: "Something went wrong. Try again.",
+  },
+  copied: "Copied",
+  timezone: {
+    search: "City or country",
+    hint: "Type a large city that keeps the same time.",
   },
   reasons: {
     unreachable: "Can’t reach the server. Check the connection and try again.",

@@ -1,3 +1,72 @@
 export const team = {
-  reasons: {},
+  title: "Team",
+  you: "{{name}} (you)",
+  role: "Role",
+  duties: {
+    crew: "Takes temperatures",
+    manager: "Sets up, approves and gets alerts",
+    franchisee: "Reads logs and reports",
+  },
+  addCrew: {
+    title: "Add crew member",
+    caption: "They sign in with a PIN on a shared device.",
+    name: "Name",
+  },
+  pin: {
+    badge: "PIN",
+    new: "New PIN",
+    replaces: "{{name}}’s old PIN will stop working.",
+    label: "{{length}}-digit PIN",
+    hint: "Leave it empty to get a random one.",
+    invalid: "Enter {{length}} digits, or leave it empty.",
+    given:
+      "{{name}} signs in with this PIN on the restaurant’s shared devices. It won’t be shown again.",
+  },
+  invite: {
+    title: "Invite with a code",
+    caption: "For someone who uses their own phone.",
+    create: "Create code",
+    how: "They create an account in Holdline, tap “I have an invite code” and enter this. It works once, until {{when}}, and won’t be shown again.",
+    open: "Open invites",
+    expires: "Expires {{when}}",
+    revoke: "Withdraw invite",
+  },
+  remove: {
+    action: "Remove from team",
+    question: "Remove {{name}}?",
+    text: "They lose access to this restaurant. The readings that they took stay in the log.",
+  },
+  devices: {
+    title: "Devices",
+    shared: "Shared devices",
+    personal: "Personal phones",
+    none: "No shared device yet",
+    noneText:
+      "Link the kitchen’s phone or tablet, and crew can sign in on it with a PIN, even offline.",
+    link: "Link this device",
+    linkText:
+      "Crew will sign in on it with their PINs. It rings for every session, and returns to the PIN pad after {{idle}} without a touch.",
+    linkConfirm: "Link",
+    linkedElsewhere: "This device is linked to {{name}}.",
+    name: "Device name",
+    thisOne: "This device",
+    synced: "Synced {{ago}}",
+    ownPin: "Choose your own PIN",
+    crewPins: "Give your crew their PINs",
+    unlink: "Unlink",
+    unlinkQuestion: "Unlink {{name}}?",
+    unlinkText:
+      "PINs stop working on it. Any work that it hasn’t sent yet will still arrive, for a manager to accept.",
+  },
+  reasons: {
+    device_not_linked: "This device isn’t linked to a restaurant any more.",
+    device_linked_elsewhere: "This device is linked to another restaurant. Unlink it there first.",
+    unknown_invite: "That code is wrong, used or expired. Ask for a new one.",
+    already_member: "You’re already on this restaurant’s team.",
+    pin_taken: "That PIN isn’t available. Choose another.",
+    own_role: "You can’t change your own role.",
+    last_in_charge: "Nobody would be left to run the restaurant. Invite another manager first.",
+    needs_account: "A franchisee needs their own account. Invite them with a code.",
+    team_full: "A restaurant can have at most {{max}} members.",
+  },
 };

@@ -14,6 +14,7 @@ export const common: typeof en = {
     remove: "Quitar",
     retry: "Reintentar",
     save: "Guardar",
+    copy: "Copiar",
   },
   tabs: {
     Home: "Inicio",
@@ -89,6 +90,11 @@ export const common: typeof en = {
     offline: "Sin conexión",
     notLoaded: "No se pudo cargar",
     unexpected: "Algo salió mal. Inténtalo de nuevo.",
+  },
+  copied: "Copiado",
+  timezone: {
+    search: "Ciudad o país",
+    hint: "Escribe una ciudad grande con la misma hora.",
   },
   reasons: {
     unreachable: "No se puede conectar con el servidor. Revisa la conexión e inténtalo de nuevo.",

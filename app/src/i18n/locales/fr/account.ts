@@ -80,16 +80,21 @@ export const account: typeof en = {
     deviceLanguage: "Celle de l’appareil",
     theme: "Apparence",
     themes: {
-      system: "Automatique",
+      system: "Auto",
       light: "Claire",
       dark: "Sombre",
     },
     accountAndHelp: "Compte et aide",
-    changeName: "Changer de nom",
     changePassword: "Changer de mot de passe",
     passwordChanged: "Mot de passe modifié",
     support: "Assistance",
     supportCaption: "Chat ou rappel, à toute heure",
+    passwordCaption: "Vos autres appareils seront déconnectés.",
+    account: "Votre compte",
+    leave: "Quitter ce restaurant",
+    leaveQuestion: "Quitter {{name}}\u00a0?",
+    leaveText:
+      "Il vous faudra une nouvelle invitation pour revenir. Vos mesures restent dans le relevé.",
   },
   reasons: {
     wrong_credentials: "E-mail ou mot de passe incorrect.",

@@ -14,6 +14,7 @@ export const common: typeof en = {
     remove: "Retirer",
     retry: "Réessayer",
     save: "Enregistrer",
+    copy: "Copier",
   },
   tabs: {
     Home: "Accueil",
@@ -89,6 +90,11 @@ export const common: typeof en = {
     offline: "Pas de connexion",
     notLoaded: "Le chargement a échoué",
     unexpected: "Une erreur est survenue. Réessayez.",
+  },
+  copied: "Copié",
+  timezone: {
+    search: "Ville ou pays",
+    hint: "Saisissez une grande ville à la même heure.",
   },
   reasons: {
     unreachable: "Le serveur est injoignable. Vérifiez la connexion et réessayez.",

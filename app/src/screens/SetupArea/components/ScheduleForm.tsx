@@ -1,0 +1,142 @@
+import { endpoints, EVERY_WEEKDAY, localTimeOf, type Area, type TimeOfDay } from "@holdline/core";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Chip,
+  IconButton,
+  Inline,
+  MomentField,
+  Stack,
+  SubmitButton,
+  Text,
+  useSchemaForm,
+} from "#components/index.ts";
+import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { useServices } from "#contexts/ServicesProvider.tsx";
+import { useSetupEdit } from "#hooks/useSetupEdit.ts";
+import { typedNumber } from "#screens/Setup/index.ts";
+
+const contract = endpoints.setSchedule.body;
+const schema = contract.extend({ graceMin: typedNumber.pipe(contract.shape.graceMin.unwrap()) });
+
+/** Food that is checked every two hours can still be saved when it fails. */
+const USUAL_GAP_HOURS = 2;
+
+function hoursAfter(time: TimeOfDay, hours: number): TimeOfDay {
+  return time.replace(/^\d\d/, (hour) => String((Number(hour) + hours) % 24).padStart(2, "0"));
+}
+
+export function ScheduleForm({ area, onSaved }: { area: Area; onSaved(): void }): ReactNode {
+  const { t } = useTranslation(["setup", "common"]);
+  const { clock } = useServices();
+  const { timezone } = useFormat();
+  const edit = useSetupEdit();
+  const [nextHour] = useState(() =>
+    hoursAfter(localTimeOf(clock.now(), timezone).replace(/\d\d$/, "00"), 1),
+  );
+  const { timesOfDay, weekdays, graceMin } = area.schedule;
+  const isNew = timesOfDay.length === 0;
+  const form = useSchemaForm({
+    schema,
+    defaultValues: {
+      timesOfDay: isNew ? [nextHour] : timesOfDay,
+      weekdays,
+      graceMin: String(graceMin),
+    },
+    onSubmit: (body) =>
+      edit((api) => api.setSchedule({ params: { id: area.id }, body })).then(onSaved),
+  });
+
+  return (
+    <>
+      <form.AppField name="timesOfDay">
+        {(field) => (
+          <field.Custom label={t("schedule.times")}>
+            <Times value={field.state.value} first={nextHour} onChange={field.handleChange} />
+          </field.Custom>
+        )}
+      </form.AppField>
+      <form.AppField name="weekdays">
+        {(field) => (
+          <field.Custom label={t("schedule.days")}>
+            <Weekdays value={field.state.value} onChange={field.handleChange} />
+          </field.Custom>
+        )}
+      </form.AppField>
+      <form.AppField name="graceMin">
+        {(field) => (
+          <field.Text
+            label={t("schedule.grace")}
+            hint={t("schedule.graceHint")}
+            kind="digits"
+            unit={t("minutes")}
+          />
+        )}
+      </form.AppField>
+      <SubmitButton form={form} label={t("common:actions.save")} />
+      {!isNew && (
+        <Text variant="note" tone="muted" align="center">
+          {t("schedule.appliesLater")}
+        </Text>
+      )}
+    </>
+  );
+}
+
+type ListProps<Item> = { value: Item[]; onChange(value: Item[]): void };
+
+function Times({ value, first, onChange }: ListProps<TimeOfDay> & { first: TimeOfDay }): ReactNode {
+  const { t } = useTranslation("setup");
+  const format = useFormat();
+  const last = value.at(-1);
+  return (
+    <Stack gap={8}>
+      {value.map((time, index) => (
+        <Inline key={index}>
+          <Stack grow>
+            <MomentField
+              mode="time"
+              label={t("schedule.time", { number: index + 1 })}
+              value={time}
+              onChange={(picked) =>
+                onChange(value.map((other, at) => (at === index ? picked : other)))
+              }
+            />
+          </Stack>
+          <IconButton
+            icon="trash-can-outline"
+            label={t("schedule.remove", { time: format.timeOfDay(time) })}
+            onPress={() => onChange(value.filter((_, at) => at !== index))}
+          />
+        </Inline>
+      ))}
+      <Button
+        compact
+        variant="tinted"
+        icon="plus"
+        label={t("schedule.addTime")}
+        onPress={() => onChange([...value, last ? hoursAfter(last, USUAL_GAP_HOURS) : first])}
+      />
+    </Stack>
+  );
+}
+
+function Weekdays({ value, onChange }: ListProps<number>): ReactNode {
+  const format = useFormat();
+  return (
+    <Inline wrap>
+      {EVERY_WEEKDAY.map((day) => (
+        <Chip
+          key={day}
+          role="checkbox"
+          label={format.weekday(day)}
+          checked={value.includes(day)}
+          onPress={() =>
+            onChange(EVERY_WEEKDAY.filter((other) => value.includes(other) !== (other === day)))
+          }
+        />
+      ))}
+    </Inline>
+  );
+}

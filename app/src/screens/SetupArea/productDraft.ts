@@ -1,0 +1,80 @@
+import {
+  AREA_HOLDING,
+  defaultLimits,
+  defaultRuleKind,
+  holdingOf,
+  nameSchema,
+  PLAUSIBLE,
+  PRESETS,
+  ruleFits,
+  type AreaType,
+  type CorrectiveRule,
+  type Limits,
+  type Product,
+  type Setup,
+} from "@holdline/core";
+import { z } from "zod";
+import type { Format } from "#i18n/format.ts";
+import { typedTemperature } from "#screens/Setup/typedValues.ts";
+
+export type ProductFields = Limits & { name: string; correctiveRuleId?: string };
+
+type Typed = { name: string; minF: string; maxF: string; correctiveRuleId: string | undefined };
+
+/** `limits` is null until one can be read. `rules` are those that suit them. */
+type Preview = { limits: Limits | null; rules: CorrectiveRule[]; rule: CorrectiveRule | undefined };
+
+type ProductDraft = {
+  values: Typed;
+  schema: z.ZodType<ProductFields>;
+  preview(typed: Typed): Preview;
+};
+
+type DraftParts = {
+  setup: Pick<Setup, "preset" | "rules">;
+  areaType: AreaType;
+  product?: Product;
+  format: Format;
+};
+
+/** What a product's form starts with, and how it is read back. The rule follows the limits. */
+export function productDraft({ setup, areaType, product, format }: DraftParts): ProductDraft {
+  const holding = AREA_HOLDING[areaType];
+  const stored = product ?? (holding && defaultLimits(PRESETS[setup.preset], holding));
+  const min = typedTemperature(stored?.minF ?? null, PLAUSIBLE, format);
+  const max = typedTemperature(stored?.maxF ?? null, PLAUSIBLE, format);
+
+  function rulesFor(limits: Limits, chosenId: string | undefined): Preview {
+    const known = limits.minF !== null || limits.maxF !== null;
+    const rules = setup.rules.filter(({ kind }) => !known || ruleFits(kind, limits));
+    const usual = known && defaultRuleKind(areaType, holdingOf(limits));
+    const rule =
+      rules.find(({ id }) => id === chosenId) ?? rules.find(({ kind }) => kind === usual);
+    return { limits: known ? limits : null, rules, rule };
+  }
+
+  return {
+    values: {
+      name: product?.name ?? "",
+      minF: min.text,
+      maxF: max.text,
+      correctiveRuleId: product?.correctiveRuleId,
+    },
+    schema: z
+      .object({
+        name: nameSchema,
+        minF: min.schema,
+        maxF: max.schema,
+        correctiveRuleId: z.string().optional(),
+      })
+      .transform((fields) => ({
+        ...fields,
+        correctiveRuleId: rulesFor(fields, fields.correctiveRuleId).rule?.id,
+      })),
+    preview: ({ minF, maxF, correctiveRuleId }) =>
+      rulesFor(
+        { minF: min.schema.catch(null).parse(minF), maxF: max.schema.catch(null).parse(maxF) },
+        correctiveRuleId,
+      ),
+  };
+}
