@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyCard, ErrorBanner, List, QueryView, Screen } from "#components/index.ts";
@@ -11,7 +11,7 @@ import { useInbox } from "./hooks/useInbox.ts";
 import { useMarkRead } from "./hooks/useMarkRead.ts";
 import type { AlertsParams } from "./index.ts";
 
-export function AlertsScreen({ route }: StaticScreenProps<AlertsParams>): ReactNode {
+export function AlertsScreen({ route }: { route: { params?: AlertsParams } }): ReactNode {
   const { t } = useTranslation("alerts");
   const navigation = useNavigation();
   const now = useNow();

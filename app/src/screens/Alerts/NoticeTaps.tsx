@@ -1,12 +1,13 @@
 import { answersTo, type SessionState } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { match } from "ts-pattern";
+import { match, P } from "ts-pattern";
 import { useStore } from "zustand";
 import { useServices } from "#contexts/ServicesProvider.tsx";
+import { useMay, useRestaurantId } from "#hooks/useAuth.ts";
 
-/** Of several areas, the one that is left to do. Home shows them when there are more. */
-function sessionToOpen(ids: string[], states: SessionState[]): string | undefined {
+/** The only subject, or the only one that is left to do. */
+function onlyOne(ids: string[], states: SessionState[]): string | undefined {
   const left = ids.filter(
     (id) => !states.some(({ session, submit }) => submit && answersTo(session, id)),
   );
@@ -15,33 +16,31 @@ function sessionToOpen(ids: string[], states: SessionState[]): string | undefine
 
 /** Mounted beside the tabs, so only once someone is in and a restaurant is open. */
 export function NoticeTaps(): null {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const { alerts, log } = useServices();
   const { target } = useStore(alerts.taps.store);
-  const openId = useStore(log.store, ({ setup }) => setup?.restaurantId);
+  const openId = useRestaurantId();
+  const captures = useMay("capture");
 
   useEffect(() => {
     if (!target || (target.restaurantId ?? openId) !== openId) return;
     alerts.taps.clear();
-    const [id] = target.ids;
-    const goHome = () => navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
-    match(target.opens)
-      .with("session", () => {
-        const sessionId = sessionToOpen(target.ids, log.sessions());
-        return sessionId ? navigation.navigate("Temping", { sessionId }) : goHome();
-      })
-      .with("correction", () =>
-        id && target.ids.length === 1
-          ? navigation.navigate("Correction", { readingId: id })
-          : goHome(),
+    match([target.opens, onlyOne(target.ids, log.sessions())])
+      .with(["session", P.string.select()], (sessionId) =>
+        navigate(captures ? "Temping" : "Summary", { sessionId }),
       )
-      .with("digest", "alerts", () =>
-        navigation.navigate("Tabs", { screen: "Alerts", params: { digestId: id } }, { pop: true }),
+      .with(["correction", P.string.select()], (readingId) =>
+        navigate(captures ? "Correction" : "Reading", { readingId }),
       )
-      .with("support", () => navigation.navigate("Support"))
-      .with("supportInbox", () => navigation.navigate("SupportInbox"))
+      .with([P.union("session", "correction"), P._], () =>
+        navigate("Tabs", { screen: "Home" }, { pop: true }),
+      )
+      .with([P.union("digest", "alerts"), P.select()], (digestId) =>
+        navigate("Tabs", { screen: "Alerts", params: { digestId } }, { pop: true }),
+      )
+      .with(["support", P._], () => navigate("Support"))
       .exhaustive();
-  }, [target, openId, alerts, log, navigation]);
+  }, [target, openId, captures, alerts, log, navigate]);
 
   return null;
 }

@@ -1,5 +1,6 @@
 import {
   earlierOf,
+  localDateOf,
   type Alert,
   type AlertSession,
   type Instant,
@@ -16,7 +17,7 @@ import { GRACE_WARNING_MIN, type Alarm } from "./plan.ts";
 /** What a notification and its row on the Alerts screen both say. */
 export type Wording = { title: string; lines: string[] };
 
-type Voice = { t: TFunction<"alerts"> } & Pick<Format, "time" | "date">;
+type Voice = { t: TFunction<"alerts"> } & Pick<Format, "timezone" | "time" | "date" | "dateTime">;
 
 /** Times are those of the restaurant in question, which needn't be the open one. */
 function voiceOf(locale: Locale, timezone: string): Voice {
@@ -47,14 +48,17 @@ function settledText({ t, time }: Voice, settlement: Settlement | undefined): st
   );
 }
 
-function missText({ t, time }: Voice, session: MissedSession, silentSince: Instant | null): string {
-  const { started, done, total, heldUpByRetemp } = session;
+function missText(voice: Voice, session: MissedSession, silentSince: Instant | null): string {
+  const { t, time, dateTime, timezone } = voice;
+  const { started, done, total, heldUpByRetemp, date } = session;
   if (heldUpByRetemp) return t("missed.awaitingRetemp");
-  const progress =
-    started && t(done === total ? "missed.notSubmitted" : "missed.partlyDone", { done, total });
+  const progress = t(done === total ? "missed.notSubmitted" : "missed.partlyDone", { done, total });
+  if (!silentSince) return started ? progress : t("missed.notStarted");
+
   // With the device out of touch, the server can't know that nobody started.
-  const silence = silentSince && t("missed.deviceSilent", { since: time(silentSince) });
-  return [progress, silence].filter(Boolean).join(", ") || t("missed.notStarted");
+  const since = (localDateOf(silentSince, timezone) === date ? time : dateTime)(silentSince);
+  const silence = t("missed.deviceSilent", { since });
+  return started ? `${progress}, ${silence}` : silence;
 }
 
 export function wordAlert(alert: Alert, locale: Locale): Wording {
