@@ -1,3 +1,8 @@
+export { ChapterHeading } from "./components/ChapterHeading.tsx";
+export { DateStepper } from "./components/DateStepper.tsx";
+export { MarkBadges } from "./components/MarkBadges.tsx";
+export { OffLineRow } from "./components/OffLineRow.tsx";
+export { ReadingRow } from "./components/ReadingRow.tsx";
 export { LogsScreen } from "./LogsScreen.tsx";
 
 export type LogsParams = undefined;

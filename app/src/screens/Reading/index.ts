@@ -1,3 +1,1 @@
-export { ReadingScreen } from "./ReadingScreen.tsx";
-
-export type ReadingParams = { readingId: string };
+export { ReadingScreen, type ReadingParams } from "./ReadingScreen.tsx";

@@ -1,3 +1,2 @@
-export { ReviewScreen } from "./ReviewScreen.tsx";
-
-export type ReviewParams = undefined;
+export { ReviewNotice } from "./ReviewNotice.tsx";
+export { ReviewScreen, type ReviewParams } from "./ReviewScreen.tsx";

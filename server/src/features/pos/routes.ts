@@ -40,7 +40,6 @@ export function posRoutes({ db, clock }: Base): Routes {
     query,
     context,
   }: Call<typeof endpoints.getDisplayedDay | typeof getBoard>): Promise<DisplayedDay> {
-    context.header("cache-control", "no-store");
     const restaurant = found(
       await wrongCodes.guess(context.var.clientAddress(), () =>
         restaurantWithCode(db, normalizeCode(query.code)),
@@ -71,7 +70,6 @@ export function posRoutes({ db, clock }: Base): Routes {
   serve(routes, getPage, async ({ context }) =>
     context.html(page(localeSchema.parse(context.var.language)), 200, {
       "content-security-policy": PAGE_POLICY,
-      vary: "accept-language",
     }),
   );
 

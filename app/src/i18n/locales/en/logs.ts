@@ -91,8 +91,6 @@ export const logs = {
     toAccept_other: "{{count}} held entries",
     toSignOff_one: "{{count}} session to sign off",
     toSignOff_other: "{{count}} sessions to sign off",
-    needsPassword: "Sign in with your password",
-    needsPasswordText: "Only a manager who has signed in with a password can approve and sign off.",
     parts: { approvals: "Approvals", signOff: "Sign-off", setAside: "Set aside" },
     noApprovals: "Nothing to approve",
     noApprovalsText: "Readings entered by hand wait here for a manager.",

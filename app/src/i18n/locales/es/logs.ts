@@ -94,8 +94,6 @@ export const logs: typeof en = {
     toAccept_other: "{{count}} entradas retenidas",
     toSignOff_one: "{{count}} control por firmar",
     toSignOff_other: "{{count}} controles por firmar",
-    needsPassword: "Inicia sesión con tu contraseña",
-    needsPasswordText: "Solo un encargado que haya entrado con contraseña puede aprobar y firmar.",
     parts: { approvals: "Aprobar", signOff: "Firmar", setAside: "Apartado" },
     noApprovals: "Nada que aprobar",
     noApprovalsText: "Las lecturas anotadas a mano esperan aquí a un encargado.",

@@ -95,8 +95,6 @@ export const logs: typeof en = {
     toAccept_other: "{{count}} entrées en suspens",
     toSignOff_one: "{{count}} contrôle à signer",
     toSignOff_other: "{{count}} contrôles à signer",
-    needsPassword: "Connectez-vous avec votre mot de passe",
-    needsPasswordText: "Seul un responsable connecté par mot de passe peut approuver et signer.",
     parts: { approvals: "Approuver", signOff: "Signer", setAside: "Écartés" },
     noApprovals: "Rien à approuver",
     noApprovalsText: "Les mesures saisies à la main attendent ici un responsable.",

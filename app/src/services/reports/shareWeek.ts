@@ -1,0 +1,24 @@
+import type { Locale, WeeklyReport } from "@holdline/core";
+import type { Documents } from "#platform/documents.ts";
+import { weekAsCsv } from "./csv.ts";
+import { editionOf } from "./edition.ts";
+import { weekAsHtml } from "./pdf/document.ts";
+
+export type ExportKind = "pdf" | "csv";
+
+export function shareWeek(
+  documents: Documents,
+  report: WeeklyReport,
+  kind: ExportKind,
+  locale: Locale,
+): Promise<void> {
+  const edition = editionOf(report, locale);
+  const plainWords = report.restaurant.name
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .match(/\w+/g);
+  const fileName = `${[edition.t("document.fileName"), ...(plainWords ?? []), report.from].join("-")}.${kind}`;
+  return kind === "pdf"
+    ? documents.sharePdf(fileName, weekAsHtml(edition))
+    : documents.shareCsv(fileName, weekAsCsv(edition));
+}

@@ -1,0 +1,87 @@
+import type { Page } from "@playwright/test";
+import { EVENTFUL_DATE, playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
+import { addMember, openKitchen, openRestaurant } from "@holdline/dev/server/fixtures.ts";
+import { expect, test } from "./support/index.ts";
+
+test.use({ serverOptions: { now: "2027-03-01T10:45:00.000Z", ticking: false } });
+
+const rows = (page: Page) => page.getByRole("button", { name: /°F/ });
+
+test("acceptance 10: a franchisee reads the second restaurant's logs and can change nothing", async ({
+  server,
+  openPhone,
+}) => {
+  const first = await openRestaurant(server, { name: "Airport" });
+  const second = await openKitchen(server, { name: "Downtown", areas: [{ products: ["Chili"] }] });
+  await second.log({ tempF: 151, source: "manual" });
+  const franchisee = await addMember(second, "franchisee", await addMember(first, "franchisee"));
+
+  const phone = await openPhone();
+  const { page } = phone;
+  const controls = page.getByRole("button", {
+    name: /Start session|Continue session|Capture|Manual entry|Approve|Void|Review/,
+  });
+  await phone.signIn(franchisee);
+  await page.getByRole("button", { name: /Downtown/ }).click();
+  await expect(page.getByRole("tab", { name: "Logs" })).toBeVisible();
+  await expect(controls).toHaveCount(0);
+
+  await page.getByRole("tab", { name: "Logs" }).click();
+  await expect(rows(page)).toHaveText([/Chili.*Awaiting approval.*151\.0/]);
+  await expect(controls).toHaveCount(0);
+
+  await rows(page).click();
+  await expect(page.getByText("Battery dead")).toBeVisible();
+  await expect(controls).toHaveCount(0);
+});
+
+test("today's log reads offline, and an older day says the same from the server", async ({
+  server,
+  openPhone,
+  clock,
+}) => {
+  const day = await playEventfulDay(server);
+  const phone = await openPhone({ viewport: { width: 390, height: 2000 } });
+  const { page } = phone;
+
+  async function expectTheDay() {
+    await expect(rows(page)).toHaveText([
+      /Patties.*−4\.0/,
+      /Chicken.*150\.0/,
+      /Fries.*Manual/,
+      /Gravy.*Out of range.*Corrected/,
+      /Gravy.*Re-temp/,
+      /Chicken.*Voided/,
+      /Chicken.*152\.0/,
+      /Gravy.*160\.0/,
+      /Chicken.*Rejected.*Discard not confirmed/,
+    ]);
+    await expect(page.getByText("Sold out · Morgan Lee")).toBeVisible();
+    await expect(page.getByText(/Casey Rivera, 1:05.PM · Synced 1:40.PM/)).toBeVisible();
+
+    await page.getByRole("button", { name: /Gravy.*Corrected/ }).click();
+    await expect(page.getByRole("group", { name: "Corrective action" })).toContainText(
+      /120\.0.*Stop serving it.*Reheat to 165\.0.*Re-temp · 168\.0/,
+    );
+    await page.getByRole("button", { name: "Back" }).click();
+
+    await page.getByRole("radio", { name: "Freezer" }).click();
+    await expect(rows(page)).toHaveText([/Patties/]);
+    await page.getByRole("radio", { name: "All areas" }).click();
+  }
+
+  await phone.signIn(day.manager);
+  await page.getByRole("tab", { name: "Logs" }).click();
+  await expect(rows(page)).toHaveCount(9);
+  await phone.setAirplaneMode(true);
+  await phone.launch();
+  await page.getByRole("tab", { name: "Logs" }).click();
+  await expect(page.getByText("Readings from other devices may be missing")).toBeVisible();
+  await expectTheDay();
+
+  await clock.set("2027-03-05T09:00:00.000Z");
+  await page.getByLabel("Date", { exact: true }).fill(EVENTFUL_DATE);
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await phone.setAirplaneMode(false);
+  await expectTheDay();
+});

@@ -1,0 +1,71 @@
+import { playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
+import { expect, test } from "./support/index.ts";
+
+test.use({ serverOptions: { ticking: false } });
+
+test("a manager approves, accepts held work, voids, and signs off the day", async ({
+  server,
+  openPhone,
+}) => {
+  const day = await playEventfulDay(server);
+  const { api } = day.manager;
+  const params = { id: day.id };
+  await api.removeMember({ params: { ...params, userId: day.crew.id } });
+  const held = await day.log({
+    tempF: -2,
+    authorId: day.crew.id,
+    capturedAt: "2027-03-01T10:01:30Z",
+  });
+  const logged = () => api.listReadings({ params, query: {} });
+
+  const phone = await openPhone({ viewport: { width: 390, height: 1800 } });
+  const { page } = phone;
+  const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  await phone.signIn(day.manager);
+  await button(/Waiting for your review.*1 reading to approve · 1 held entry/).click();
+
+  await button("Approve").click();
+  await expect(page.getByText("Nothing to approve")).toBeVisible();
+
+  await page.getByRole("radio", { name: "Set aside" }).click();
+  await expect(page.getByRole("heading", { name: "Rejected lately" })).toBeVisible();
+  await button("Accept 1 entry").click();
+  await expect(page.getByRole("heading", { name: "Held for you" })).toBeHidden();
+
+  await page.getByRole("radio", { name: "Sign-off" }).click();
+  await expect(page.getByRole("heading", { name: /Exceptions|in order| · / })).toHaveText([
+    "Exceptions",
+    /11:00/,
+    /1:00/,
+    /3:00/,
+    "All in order",
+    /Freezer/,
+  ]);
+
+  await button(/Fries.*Approved/).click();
+  await button("Void reading").click();
+  const sheet = page.getByRole("dialog");
+  await sheet.getByRole("button", { name: "Void reading" }).click();
+  await expect(sheet.getByText("Fill this in.")).toBeVisible();
+  await sheet.getByLabel("Reason").fill("Wrong pan");
+  await sheet.getByRole("button", { name: "Void reading" }).click();
+  await expect(page.getByText(/Voided by Morgan Lee/)).toBeVisible();
+  await button("Back").click();
+
+  await button("Sign off").first().click();
+  await button("Sign off the day (3 sessions)").click();
+  await expect(sheet.getByText("2 sessions have exceptions")).toBeVisible();
+  await sheet.getByRole("button", { name: "Sign off" }).click();
+  await expect(page.getByText(/Signed off by Morgan Lee/)).toHaveCount(4);
+
+  const { readings, sessions } = await logged();
+  expect(sessions.map(({ signedOffBy }) => signedOffBy)).toEqual([
+    ...Array(4).fill("Morgan Lee"),
+    null,
+  ]);
+  expect(readings.map(({ id }) => id)).toContain(held.id);
+  expect(readings.find(({ id }) => id === day.readingIds.manual)).toMatchObject({
+    approvedBy: day.manager.id,
+    voided: { reason: "Wrong pan" },
+  });
+});
