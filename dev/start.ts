@@ -40,7 +40,7 @@ async function main(): Promise<void> {
   await fetchModel(DEFAULT_MODEL_FOLDER).catch(({ message }: Error) =>
     console.warn(`No recognition model (${message}), so products are picked from a list.`),
   );
-  console.log("Seeding a week of demo history and starting the app…");
+  console.log("Seeding a week of demo history and building the app. The first build is slow.");
   const [first, origins] = await Promise.all([startDemo(), startMetro()]);
   let demo = first;
 

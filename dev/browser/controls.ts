@@ -3,6 +3,7 @@ import type { NotificationPermission } from "@holdline/app/src/platform/notifica
 import type { Instant } from "@holdline/core";
 import type { ThermometerDials } from "../bluetooth/index.ts";
 import type { CentreState } from "../notifications/centre.ts";
+import type { SampleKind } from "../push/sampleAlert.ts";
 
 /** The two thermometers within reach of every browser phone. The dials work both. */
 export const SERIALS = { blueTherm: "26010042", health: "HT-5007" };
@@ -42,7 +43,7 @@ export type PhoneControls = {
   setBluetooth(state: BluetoothState): void;
   setNotificationPermission(permission: NotificationPermission): void;
   /** Delivers a made-up alert as if the server had pushed it. */
-  pushSample(kind: "reminder" | "missed" | "digest"): void;
+  pushSample(kind: SampleKind): void;
   tapNotification(id: string): void;
   /** The next launch is the one that this tap caused. */
   tapNotificationWhileClosed(id: string): void;

@@ -25,18 +25,22 @@ export function createNetwork(apiUrl: string, dials: StoreApi<PhoneDials>): Brow
   follow(!dials.getState().airplane);
   onChange(follow);
 
-  // Streams go through fetch, and so do the photos that expo-image loads.
+  // expo-image loads photos by itself, and on a phone it keeps them on disk.
   const realFetch = window.fetch.bind(window);
-  window.fetch = (input, init) => {
-    const url = String(input);
-    if (!url.startsWith(apiUrl) || url.startsWith(`${apiUrl}/dev/`)) return realFetch(input, init);
-    const signals = [signalLost.signal, ...(init?.signal ? [init.signal] : [])];
-    return realFetch(input, { ...init, signal: AbortSignal.any(signals) });
+  window.fetch = async (input, init) => {
+    if (!String(input).startsWith(`${apiUrl}/media/`)) return realFetch(input, init);
+    const disk = await caches.open("images");
+    const kept = await disk.match(input, { ignoreVary: true });
+    if (kept) return kept;
+    const response = await realFetch(input, { ...init, signal: signalLost.signal });
+    if (response.ok) await disk.put(input, response.clone());
+    return response;
   };
 
   return {
     onChange,
-    openStream: (url, request) => fetch(url, request),
+    openStream: (url, { headers, signal }) =>
+      fetch(url, { headers, signal: AbortSignal.any([signal, signalLost.signal]) }),
     async adapter(config) {
       await held;
       const { signal } = signalLost;

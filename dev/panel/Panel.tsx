@@ -30,33 +30,37 @@ export function Panel({ session }: { session: DemoSession }): ReactNode {
       </main>
       <aside className="panel" aria-label="Dev panel">
         <header>
-          <img src="/icon.png" alt="" />
-          <h1>Test kitchen</h1>
-          <Switch label="Second phone" on={second} onChange={setSecond} />
-        </header>
-        {second && (
-          <Choice
-            label="The phone that these controls work"
-            options={Object.fromEntries(frames.map(({ name }) => [name, name]))}
-            value={current}
-            onChange={setChosen}
-          />
-        )}
-        {problem && <p role="alert">{problem}</p>}
-        <div className="groups">
-          {phone ? (
-            <>
-              <SharedSection {...phone} />
-              <ThermometerSection key={current} {...phone} />
-              <CameraSection {...phone} />
-              <PhoneSection {...phone} />
-            </>
-          ) : (
-            <Group title="Starting the phone" note="The first build can take a minute." />
+          <div className="line">
+            <img src="/icon.png" alt="" />
+            <h1>Test kitchen</h1>
+            <Switch label="Second phone" on={second} onChange={setSecond} />
+          </div>
+          {second && (
+            <Choice
+              label="The phone that these controls work"
+              options={Object.fromEntries(frames.map(({ name }) => [name, name]))}
+              value={current}
+              onChange={setChosen}
+            />
           )}
-          <DemoSection />
-          <ClockSection session={session} />
-          {phone && <NotificationSection {...phone} timezone={session.timezone} />}
+          {problem && <p role="alert">{problem}</p>}
+        </header>
+        <div className="scroller">
+          <div className="groups">
+            {phone ? (
+              <>
+                <SharedSection {...phone} />
+                <ThermometerSection key={current} {...phone} />
+                <CameraSection {...phone} />
+                <PhoneSection {...phone} />
+              </>
+            ) : (
+              <Group title="Starting the phone…" />
+            )}
+            <DemoSection />
+            <ClockSection session={session} />
+            {phone && <NotificationSection {...phone} timezone={session.timezone} />}
+          </div>
         </div>
       </aside>
     </>

@@ -32,23 +32,25 @@ body {
 }
 
 .panel {
-  display: grid;
+  display: flex;
   flex: 0 1 760px;
-  align-content: start;
-  gap: 12px;
+  flex-direction: column;
   min-width: 380px;
-  padding: 16px;
-  overflow-y: auto;
 
   header {
-    display: flex;
-    align-items: center;
+    display: grid;
     gap: 12px;
+    padding: 16px 16px 12px;
   }
   header img {
     width: 36px;
     border-radius: 8px;
   }
+}
+
+.scroller {
+  padding: 0 16px;
+  overflow-y: auto;
 }
 
 .groups {
@@ -145,6 +147,6 @@ code {
   border-radius: 12px;
   font-weight: 400;
   text-align: left;
-  white-space: normal;
+  white-space: pre-line;
   overflow-wrap: anywhere;
 }

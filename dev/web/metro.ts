@@ -13,8 +13,9 @@ export async function startMetro(): Promise<string[]> {
   const expo = spawnExpo("dev", ["start", "--localhost", "--port", String(port)]);
   process.once("exit", () => expo.kill());
 
+  const origin = `http://localhost:${port}`;
   const isUp = (): Promise<boolean> =>
-    fetch(`http://localhost:${port}/status`).then(
+    fetch(`${origin}/status`).then(
       ({ ok }) => ok,
       () => false,
     );
@@ -23,9 +24,14 @@ export async function startMetro(): Promise<string[]> {
     await setTimeout(RETRY_MS);
   }
 
+  // Metro builds on the first request, which would leave the phone blank for a minute.
+  const page = await (await fetch(origin)).text();
+  const [, script = "/"] = /<script src="([^"]+)"/.exec(page) ?? [];
+  await (await fetch(origin + script)).arrayBuffer();
+
   const relay = createServer((socket) =>
     pipeline(socket, connect(port, "localhost"), socket, () => {}),
   );
   await once(relay.listen(secondPort, "127.0.0.1"), "listening");
-  return [port, secondPort].map((each) => `http://localhost:${each}`);
+  return [origin, `http://localhost:${secondPort}`];
 }

@@ -3,6 +3,8 @@ import { Group } from "../components/controls.tsx";
 import type { FramedPhone } from "../phones.ts";
 import { clockFace } from "../useDevTime.ts";
 
+const SAMPLES = ["reminder", "missed", "digest"] as const;
+
 export function NotificationSection({
   status,
   controls,
@@ -22,6 +24,16 @@ export function NotificationSection({
           </small>
         </button>
       ))}
+      <div className="line">
+        Push a sample
+        <div className="buttons">
+          {SAMPLES.map((kind) => (
+            <button key={kind} onClick={() => act(controls.pushSample(kind))}>
+              {kind}
+            </button>
+          ))}
+        </div>
+      </div>
       <details>
         <summary>{scheduled.length} scheduled on the phone</summary>
         {scheduled.map(({ id, title, at }) => (
