@@ -8,6 +8,7 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
 import { useSessions, useSetup, useUnresolvedCorrections } from "#hooks/useLog.ts";
 import { useNow } from "#hooks/useNow.ts";
+import { NotificationsNotice } from "#screens/Alerts/index.ts";
 import { CorrectionRow } from "#screens/Correction/index.ts";
 import { SyncNotice } from "#screens/SyncQueue/index.ts";
 import { boardOf } from "./board.ts";
@@ -68,10 +69,10 @@ export function HomeScreen(): ReactNode {
           ))}
         </Section>
       )}
+      {board.areas.length === 0 ? <NoAreas /> : <NotificationsNotice />}
       {board.areas.map((day) => (
         <AreaCard key={day.area.id} day={day} now={now} />
       ))}
-      {board.areas.length === 0 && <NoAreas />}
     </Screen>
   );
 }

@@ -26,6 +26,8 @@ export const correction = {
   },
   advice: {
     secondLook: "Misaimed? Uncover, stir, try again",
+    secondLookOrDiscard:
+      "Until {{time}}, one re-temp passes at {{limits}}. Otherwise discard it: its last good reading was over two hours earlier.",
     secondLookText: "Until {{time}}, one re-temp passes at {{limits}}.",
     discard: "Discard it",
     discardText: "Its last good reading was over two hours earlier, so it may no longer be safe.",
@@ -44,6 +46,7 @@ export const correction = {
   },
   retemp: {
     action: "Re-temp",
+    earlier: "Earlier readings",
     list: "Re-temps",
     target: "Target: {{limits}}",
     reached: "Target reached",

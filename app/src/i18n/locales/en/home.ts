@@ -5,6 +5,7 @@ export const home = {
   switchPerson: "Switch person",
   today: {
     title: "Sessions done today",
+    toGo: "to go",
     onTime: "{{percent}} on time",
     due: "Due",
     overdue: "Overdue",

@@ -31,6 +31,7 @@ export const temping = {
     live: "Live temperature",
     waiting: "Aim at the food",
     next: "Next up",
+    nextIs: "Next: {{product}}",
     anyProduct: "Temp any product of this area",
     allDone: "Everything is temped",
   },
@@ -69,7 +70,7 @@ export const temping = {
   },
   manual: {
     which: "Which item did you temp?",
-    caption: "Manual entry. It’s flagged for a manager’s approval.",
+    caption: "A manual entry needs a manager’s approval.",
     temperature: "Temperature",
     unit: "Unit",
     sign: "Switch between plus and minus",

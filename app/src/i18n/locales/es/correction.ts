@@ -28,6 +28,8 @@ export const correction: typeof en = {
   },
   advice: {
     secondLook: "¿Mal apuntado? Destapa, remueve y repite",
+    secondLookOrDiscard:
+      "Una nueva medición vale con {{limits}} (hora límite: {{time}}). Si no, deséchalo: su última lectura correcta fue más de dos horas antes.",
     secondLookText: "Una nueva medición vale con {{limits}} (hora límite: {{time}}).",
     discard: "Deséchalo",
     discardText:
@@ -47,6 +49,7 @@ export const correction: typeof en = {
   },
   retemp: {
     action: "Volver a medir",
+    earlier: "Lecturas anteriores",
     list: "Nuevas mediciones",
     target: "Objetivo: {{limits}}",
     reached: "Objetivo alcanzado",

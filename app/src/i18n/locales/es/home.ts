@@ -7,6 +7,7 @@ export const home: typeof en = {
   switchPerson: "Cambiar de persona",
   today: {
     title: "Controles hechos hoy",
+    toGo: "por hacer",
     onTime: "{{percent}} a tiempo",
     due: "Pendientes",
     overdue: "Vencidos",

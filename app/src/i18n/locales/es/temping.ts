@@ -33,6 +33,7 @@ export const temping: typeof en = {
     live: "Temperatura actual",
     waiting: "Apunta a la comida",
     next: "A continuación",
+    nextIs: "Sigue: {{product}}",
     anyProduct: "Mide cualquier producto de esta área",
     allDone: "Todo está medido",
   },
@@ -71,7 +72,7 @@ export const temping: typeof en = {
   },
   manual: {
     which: "¿Qué producto mediste?",
-    caption: "Entrada manual. Queda marcada para que la apruebe un encargado.",
+    caption: "Un encargado debe aprobar la entrada manual.",
     temperature: "Temperatura",
     unit: "Unidad",
     sign: "Cambiar entre más y menos",

@@ -28,6 +28,8 @@ export const correction: typeof en = {
   },
   advice: {
     secondLook: "Mal visé\u00a0? Découvrez, remuez, réessayez",
+    secondLookOrDiscard:
+      "Jusqu’à {{time}}, une nouvelle mesure suffit à {{limits}}. Sinon, jetez-le\u00a0: sa dernière mesure conforme remonte à plus de deux heures.",
     secondLookText: "Jusqu’à {{time}}, une nouvelle mesure suffit à {{limits}}.",
     discard: "Jetez-le",
     discardText:
@@ -47,6 +49,7 @@ export const correction: typeof en = {
   },
   retemp: {
     action: "Remesurer",
+    earlier: "Mesures précédentes",
     list: "Nouvelles mesures",
     target: "Objectif\u00a0: {{limits}}",
     reached: "Objectif atteint",

@@ -7,6 +7,7 @@ export const home: typeof en = {
   switchPerson: "Changer de personne",
   today: {
     title: "Contrôles faits aujourd’hui",
+    toGo: "à faire",
     onTime: "{{percent}} à l’heure",
     due: "À faire",
     overdue: "En retard",

@@ -33,6 +33,7 @@ export const temping: typeof en = {
     live: "Température en direct",
     waiting: "Visez l’aliment",
     next: "À suivre",
+    nextIs: "À suivre\u00a0: {{product}}",
     anyProduct: "Mesurez n’importe quel produit de la zone",
     allDone: "Tout est mesuré",
   },
@@ -71,7 +72,7 @@ export const temping: typeof en = {
   },
   manual: {
     which: "Quel produit avez-vous mesuré\u00a0?",
-    caption: "Saisie manuelle. Elle est signalée à un responsable pour approbation.",
+    caption: "Un responsable doit approuver la saisie manuelle.",
     temperature: "Température",
     unit: "Unité",
     sign: "Basculer entre plus et moins",

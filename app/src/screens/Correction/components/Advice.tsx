@@ -9,27 +9,6 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 
 /** How the correction stands, and what to do about the food now. */
 export function Advice({ correction }: { correction: Correction }): ReactNode {
-  const { t } = useTranslation("correction");
-  return (
-    <>
-      {correction.asksAboutBatch ? (
-        <BatchQuestion reading={correction.reading} />
-      ) : (
-        <Standing correction={correction} />
-      )}
-      {correction.discardAdvised && correction.nextAttempt && (
-        <Banner
-          tone="danger"
-          icon="delete-outline"
-          title={t("advice.discard")}
-          text={t("advice.discardText")}
-        />
-      )}
-    </>
-  );
-}
-
-function Standing({ correction }: { correction: Correction }): ReactNode {
   const { t } = useTranslation(["correction", "temping"]);
   const format = useFormat();
   const { reading, retemps, discard, deadline, secondLookUntil } = correction;
@@ -52,6 +31,7 @@ function Standing({ correction }: { correction: Correction }): ReactNode {
     .with({ outcome: "resolved" }, () => (
       <Banner tone="primary" title={t("outcomes.resolved")} text={by} />
     ))
+    .with({ asksAboutBatch: true }, () => <BatchQuestion reading={reading} />)
     .with({ nextAttempt: null }, () => (
       <Banner
         tone="danger"
@@ -64,10 +44,21 @@ function Standing({ correction }: { correction: Correction }): ReactNode {
       <Banner
         icon="target"
         title={t("advice.secondLook")}
-        text={t("advice.secondLookText", {
-          time: format.time(secondLookUntil),
-          limits: format.limits(target),
-        })}
+        text={t(
+          correction.discardAdvised ? "advice.secondLookOrDiscard" : "advice.secondLookText",
+          {
+            time: format.time(secondLookUntil),
+            limits: format.limits(target),
+          },
+        )}
+      />
+    ))
+    .with({ discardAdvised: true }, () => (
+      <Banner
+        tone="danger"
+        icon="delete-outline"
+        title={t("advice.discard")}
+        text={t("advice.discardText")}
       />
     ))
     .with({ nextAttempt: P.nonNullable.select() }, ({ kind, target }) => (

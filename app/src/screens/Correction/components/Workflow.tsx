@@ -8,7 +8,7 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
 import { ResultCard } from "#screens/Temping/index.ts";
 import { Advice } from "./Advice.tsx";
-import { Retemps } from "./Retemps.tsx";
+import { Attempts } from "./Attempts.tsx";
 import { Steps } from "./Steps.tsx";
 
 type WorkflowProps = {
@@ -22,7 +22,10 @@ export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps):
   const { t } = useTranslation("correction");
   const format = useFormat();
 
-  const { reading } = correction;
+  const { reading, retemps, outcome, closedAt } = correction;
+  const saving = retemps.find(
+    (retemp) => outcome === "resolved" && [retemp.at, retemp.receivedAt].includes(closedAt),
+  );
   const area = findArea(useSetup(), reading.areaId);
 
   return (
@@ -32,9 +35,12 @@ export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps):
       toolbar={correction.nextAttempt && <TimeLeft correction={correction} now={now} />}
       footer={<Actions correction={correction} onRetemp={onRetemp} />}
     >
-      <ResultCard reading={reading} />
+      <ResultCard reading={saving ?? reading} />
       <Advice correction={correction} />
-      <Retemps correction={correction} />
+      <Attempts
+        correction={correction}
+        readings={saving ? [reading, ...retemps.slice(0, retemps.indexOf(saving))] : retemps}
+      />
       <Steps
         correction={correction}
 
@@ -78,6 +84,7 @@ function Actions({
     <>
       {isUnresolved(correction) ? (
         <>
+          <Button label={t("carryOn")} variant="plain" compact onPress={navigation.goBack} />
           <Inline align="stretch">
             <Button
               label={t("discard.action")}
@@ -98,7 +105,6 @@ function Actions({
               />
             )}
           </Inline>
-          <Button label={t("carryOn")} variant="plain" compact onPress={navigation.goBack} />
         </>
       ) : (
         <Button label={t("continue")} onPress={navigation.goBack} />

@@ -7,10 +7,10 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import { isBatteryLow, type ThermometerState } from "#services/thermometer/index.ts";
 
-const EMBLEMS: Record<ThermometerState["status"], Emblem> = {
+const EMBLEMS: Record<ThermometerState["status"], Partial<Emblem>> = {
   unpaired: { icon: "thermometer-plus", tone: "amber" },
-  connecting: { icon: "bluetooth-transfer", tone: "muted" },
-  connected: { icon: "thermometer-bluetooth", tone: "primary" },
+  connecting: { icon: "bluetooth-transfer" },
+  connected: { icon: "thermometer-bluetooth" },
   disconnected: { icon: "thermometer-off", tone: "danger" },
 };
 

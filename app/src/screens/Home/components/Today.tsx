@@ -22,9 +22,14 @@ export function Today({ board: { counts, compliance } }: { board: Board }): Reac
         completed === total ? (
           <Icon name="check-bold" tone="primary" size={32} />
         ) : (
-          <Text variant="strong" tabular>
-            {format.percent(Math.floor((100 * completed) / total))}
-          </Text>
+          <>
+            <Text variant="title" tabular>
+              {total - completed}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t("today.toGo")}
+            </Text>
+          </>
         )
       }
     >

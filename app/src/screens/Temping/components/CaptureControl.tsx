@@ -2,8 +2,9 @@ import type { Product } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { match, P } from "ts-pattern";
-import { Banner, Button, Inline, Stack, type Action } from "#components/index.ts";
+import { Button, Card, IconTile, Inline, Stack, Text, type Action } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import type { ThermometerState } from "#services/thermometer/index.ts";
@@ -38,27 +39,35 @@ export function CaptureControl({
   onManual,
 }: CaptureControlProps): ReactNode {
   const { t } = useTranslation("temping");
-  const { thermometer } = useServices();
-  const navigation = useNavigation();
   const trouble = useThermometer(troubleOf);
-
-  if (trouble === null) {
-    return (
+  return (
+    <>
+      {trouble && <TroubleBanner trouble={trouble} />}
       <Inline align="stretch">
         {beside && <Button {...beside} variant="tinted" />}
         <Stack grow>
-          <ThumbButton
-            label={t("capture")}
-            caption={next?.name}
-            icon="camera-iris"
-            busy={shutter.busy}
-            disabled={!shutter.ready}
-            onPress={shutter.press}
-          />
+          {trouble ? (
+            <ThumbButton label={t("manualEntry")} icon="pencil" tone="amber" onPress={onManual} />
+          ) : (
+            <ThumbButton
+              label={t("capture")}
+              caption={next && t("aim.nextIs", { product: next.name })}
+              icon="camera-iris"
+              busy={shutter.busy}
+              disabled={!shutter.ready}
+              onPress={shutter.press}
+            />
+          )}
         </Stack>
       </Inline>
-    );
-  }
+    </>
+  );
+}
+
+function TroubleBanner({ trouble }: { trouble: Trouble }): ReactNode {
+  const { t } = useTranslation("temping");
+  const { thermometer } = useServices();
+  const navigation = useNavigation();
 
   const toPairing = () => navigation.navigate("Thermometer");
   const remedy = match(trouble)
@@ -72,13 +81,16 @@ export function CaptureControl({
     }))
     .exhaustive();
   return (
-    <>
-      <Banner
-        icon="thermometer-off"
-        title={t(`thermometer.${trouble}`)}
-        actions={[remedy, { label: t("manualEntry"), onPress: onManual }]}
-      />
-      {beside && <Button {...beside} variant="tinted" />}
-    </>
+    <View role="status" aria-live="polite">
+      <Card tone="amber" padding={4}>
+        <Inline gap={4}>
+          <IconTile icon="thermometer-off" tone="amber" />
+          <Stack grow>
+            <Text variant="label">{t(`thermometer.${trouble}`)}</Text>
+          </Stack>
+          <Button {...remedy} compact />
+        </Inline>
+      </Card>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { isUnresolved, type SessionState } from "@holdline/core";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,9 +31,7 @@ export function RunningSession({ state, areaName }: RunningSessionProps): ReactN
   const snackbar = useSnackbar();
   const words = useSessionWords(useNow());
   const thumbnails = useThumbnailKeys();
-  const { step: current, shutter, goTo, showResult } = useSteps(state);
-  // Sheets are drawn over every screen, so they wait while another covers this one.
-  const step = useIsFocused() ? current : AIM;
+  const { step, shutter, goTo, showResult } = useSteps(state);
   const { id: sessionId, areaId, date } = state.session;
 
   const start = useEffectEvent(() => {

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import { pressable } from "#components/buttons/pressable.ts";
 import { Icon, Text, type Action } from "#components/index.ts";
 import type { IconName } from "#constants/icons.ts";
-import { GUTTER, RADIUS } from "#constants/theme.ts";
+import { GUTTER, RADIUS, type Tone } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 
 export const THUMB_HEIGHT = 72;
@@ -12,6 +12,7 @@ const DOUBLE_TAP_MS = 300;
 type ThumbButtonProps = Action & {
   icon: IconName;
   caption?: string;
+  tone?: Tone;
   /** For screen readers, where the label alone doesn't say what it does. */
   name?: string;
 };
@@ -25,6 +26,7 @@ export function ThumbButton({
   name = label,
   caption,
   icon,
+  tone = "primary",
   busy,
   disabled,
   onPress,
@@ -44,7 +46,7 @@ export function ThumbButton({
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={pressable(
-        [styles.button, !settled && styles.settling, { backgroundColor: ink.primary }],
+        [styles.button, !settled && styles.settling, { backgroundColor: ink[tone] }],
         disabled,
       )}
     >
