@@ -184,6 +184,12 @@ test("Bluetooth coming back on restores the connection", async () => {
   expect(state().status).toBe("connected");
 });
 
+test("starting again keeps the connection", async () => {
+  const { thermometer, state } = await paired("blueTherm", { intervalSeconds: 0 });
+  await thermometer.start();
+  expect(state()).toMatchObject({ status: "connected", battery: 82 });
+});
+
 describe("after a restart", () => {
   async function restart(before, device) {
     await before.thermometer.stop();

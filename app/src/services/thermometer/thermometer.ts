@@ -54,7 +54,8 @@ export function createThermometer({
   // Android drops a connection when asked for a second one, so connecting takes turns.
   const radio = new Mutex();
   const retry = createTimer(system, () => void connect());
-  let watchers: Cancel[] = [];
+  const watchers: Cancel[] = [];
+  const stopWatching = (): void => watchers.splice(0).forEach((cancel) => cancel());
   let pairing: Pairing | null = null;
   let link: Link | null = null;
   let inForeground = true;
@@ -173,6 +174,8 @@ export function createThermometer({
     pair,
     async start() {
       stopped = false;
+      // Android can mount the app again in a runtime that is still connected.
+      stopWatching();
       watchers.push(
         bluetooth.onStateChange((state) => {
           store.setState({ bluetooth: state });
@@ -186,13 +189,14 @@ export function createThermometer({
           void connect();
         }),
       );
-      await radio.runExclusive(async () => adopt(await loadPairing(keychain)));
+      await radio.runExclusive(async () => {
+        if (!link) adopt(await loadPairing(keychain));
+      });
       void connect();
     },
     async stop() {
       stopped = true;
-      watchers.forEach((cancel) => cancel());
-      watchers = [];
+      stopWatching();
       await radio.runExclusive(detach);
     },
     forget: () =>

@@ -43,9 +43,11 @@ export function PairedCard(): ReactNode {
               </Text>
             </Stack>
           </Inline>
-          <Text variant="temperature" tone={liveF === null ? "muted" : "text"} align="center">
-            {liveF === null ? `–\u00a0°${format.unit}` : format.temperature(liveF)}
-          </Text>
+          {status === "connected" && (
+            <Text variant="temperature" tone={liveF === null ? "muted" : "text"} align="center">
+              {liveF === null ? `–\u00a0°${format.unit}` : format.temperature(liveF)}
+            </Text>
+          )}
           <Inline justify="center" wrap>
             <Badge label={t(`status.${status}`)} {...EMBLEMS[status]} />
             {status === "connected" && <BatteryBadge battery={battery} />}
