@@ -30,6 +30,7 @@ export type Correction = {
   closedAt: Instant | null;
   steps: Entry<"step">[];
   retemps: Reading[];
+  resolvedBy: Reading | null;
   /** Null once closed, and while open when only Discard is left. */
   nextAttempt: Attempt | null;
   discard: Entry<"discard"> | null;
@@ -73,29 +74,33 @@ export function correctionOf(
   const chain = followChain(reading, history, log);
   const [discard = null] = entriesAbout(log, "discard", reading.id);
 
-  const awaitsDiscard = !discard && !chain.resolvedAt && now > chain.deadline;
+  const awaitsDiscard = !discard && !chain.rescue && now > chain.deadline;
   const discardedAt = discard ? countedAt(discard) : awaitsDiscard ? chain.deadline : null;
-  const outcome = discardedAt ? "discarded" : chain.resolvedAt ? "resolved" : "open";
+  const outcome = discardedAt ? "discarded" : chain.rescue ? "resolved" : "open";
 
   const earlier = history.filter((other) => other.at < reading.at);
   const lastGood = earlier.filter((other) => other.inRange).pop() ?? null;
-  const reheatedEarlier = earlier
-    .filter(opensCorrection)
-    .some((other) => followChain(other, history, log).savedBy === "reheat");
+  const wasReheated = (other: FailedReading) =>
+    history.some(({ correctsId }) => correctsId === other.id) &&
+    followChain(other, history, log).rescue?.by === "reheat";
 
   return {
     reading,
     outcome,
     deadline: chain.deadline,
     secondLookUntil: chain.secondLookUntil,
-    closedAt: discardedAt ?? chain.resolvedAt,
+    closedAt: discardedAt ?? chain.rescue?.at ?? null,
     steps: chain.steps,
     retemps: chain.retemps,
+    resolvedBy: discard ? null : (chain.rescue?.retemp ?? null),
     nextAttempt: outcome === "open" ? chain.attemptAt(now) : null,
     discard,
     awaitsDiscard,
     asksAboutBatch:
-      outcome === "open" && reading.rule.allowReheat && reheatedEarlier && !chain.batchAnswered,
+      outcome === "open" &&
+      reading.rule.allowReheat &&
+      !chain.batchAnswered &&
+      earlier.filter(opensCorrection).some(wasReheated),
     lastGood,
     discardAdvised: lastGood !== null && msBetween(lastGood.at, reading.at) > SAFE_OUT_OF_RANGE_MS,
   };
@@ -108,8 +113,7 @@ function concernsSameFood(entry: Entry, reading: Reading): boolean {
 
 type Chain = Pick<Correction, "deadline" | "secondLookUntil" | "steps" | "retemps"> & {
   batchAnswered: boolean;
-  resolvedAt: Instant | null;
-  savedBy: Attempt["kind"] | null;
+  rescue: { retemp: Reading; at: Instant; by: Attempt["kind"] } | null;
   attemptAt(at: Instant): Attempt | null;
 };
 
@@ -149,9 +153,9 @@ function followChain(failed: FailedReading, history: Reading[], log: readonly En
     const at = failed.timeUnverified ? retemp.at : countedAt(retemp);
     const attempt = attemptAt(at);
     if (attempt && isInRange(retemp.tempF, attempt.target))
-      return { ...chain, resolvedAt: at, savedBy: attempt.kind };
+      return { ...chain, rescue: { retemp, at, by: attempt.kind } };
     secondLookSpent = true;
     reheatSpent ||= attempt?.kind === "reheat" && !retemp.inRange;
   }
-  return { ...chain, resolvedAt: null, savedBy: null };
+  return { ...chain, rescue: null };
 }
