@@ -26,7 +26,8 @@ await build({
 });
 
 const scripts = {
-  start: "node --enable-source-maps main.js",
+  // Without `exec`, the shell would keep SIGTERM from the server.
+  start: "exec node --enable-source-maps main.js",
   operator: "node --enable-source-maps cli.js",
   model: "node cli.js fetch-model",
 };

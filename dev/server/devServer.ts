@@ -29,6 +29,11 @@ export type DevServer = Omit<Server, "close"> & {
 };
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+const allowBrowsers = cors({
+  origin: (origin) => (LOOPBACK_ORIGIN.test(origin) ? origin : null),
+  exposeHeaders: ["*"],
+  maxAge: 7200,
+});
 
 /** The real server on a clock that can be moved. Given no database, it makes one and drops it on `stop`. */
 export async function startDevServer(options: DevServerOptions = {}): Promise<DevServer> {
@@ -54,13 +59,8 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   }
 
   const app = new Hono()
-    .use(
-      cors({
-        origin: (origin) => (LOOPBACK_ORIGIN.test(origin) ? origin : null),
-        exposeHeaders: ["*"],
-        maxAge: 7200,
-      }),
-    )
+    // CORS slows every answer that it touches, and only a browser needs it.
+    .use((context, next) => (context.req.header("origin") ? allowBrowsers(context, next) : next()))
     .get("/dev/clock", (context) => context.json({ now: clock.now() }))
     .post("/dev/clock", async (context) => {
       const to = instantSchema.safeParse((await context.req.json()).now).data;

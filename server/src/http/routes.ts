@@ -32,8 +32,11 @@ export function createRoutes(): Routes {
     defaultHook(result) {
       if (result.success) return;
       const faults = result.error.issues
+        .flatMap((issue) =>
+          issue.code === "invalid_union" ? [issue, ...issue.errors.flat()] : issue,
+        )
         .slice(0, 5)
-        .map(({ path, message }) => `${path.join(".")}: ${message}`);
+        .map(({ path, message }) => `${path.join(".") || "body"}: ${message}`);
       throw new ApiError("invalid_request", { message: faults.join("; ") });
     },
   });

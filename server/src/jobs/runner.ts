@@ -10,27 +10,48 @@ export type JobRunner = {
 };
 
 /** Each job has its own lane, so a slow one delays no other and never overlaps itself. */
-export function createJobRunner(jobs: Job[], log: Logger): JobRunner {
-  const lanes = jobs.map((job) => ({ job, lane: new PQueue({ concurrency: 1 }) }));
-  let timers: ReturnType<typeof setInterval>[] = [];
+function createLane(job: Job, log: Logger): JobRunner {
+  const turns = new PQueue({ concurrency: 1 });
+  const runDue = async () => void (await turns.add(() => job.run()));
+  let timer: ReturnType<typeof setInterval> | undefined;
+  let lastFailure: string | undefined;
 
-  function tick(job: Job, lane: PQueue): void {
-    if (lane.pending > 0) return;
-    lane
-      .add(() => job.run())
-      .catch((error: Error) => log.error({ job: job.name, stack: error.stack }, "A job failed"));
+  async function tick(): Promise<void> {
+    if (turns.pending > 0) return;
+    try {
+      await runDue();
+      if (lastFailure) log.info({ job: job.name }, "A job works again");
+      lastFailure = undefined;
+    } catch (error) {
+      // Some jobs run several times a second, and would flood the log while the database is away.
+      if (String(error) !== lastFailure)
+        log.error({ job: job.name, stack: (error as Error).stack }, "A job failed");
+      lastFailure = String(error);
+    }
   }
 
   return {
     start() {
-      timers = lanes.map(({ job, lane }) => setInterval(() => tick(job, lane), job.everyMs));
+      timer = setInterval(tick, job.everyMs);
+      tick();
     },
+    runDue,
+    stop() {
+      clearInterval(timer);
+      return turns.onIdle();
+    },
+  };
+}
+
+export function createJobRunner(jobs: Job[], log: Logger): JobRunner {
+  const lanes = jobs.map((job) => createLane(job, log));
+  return {
+    start: () => lanes.forEach((lane) => lane.start()),
     async runDue() {
-      for (const { job, lane } of lanes) await lane.add(() => job.run());
+      for (const lane of lanes) await lane.runDue();
     },
     async stop() {
-      timers.forEach(clearInterval);
-      await Promise.all(lanes.map(({ lane }) => lane.onIdle()));
+      await Promise.all(lanes.map((lane) => lane.stop()));
     },
   };
 }

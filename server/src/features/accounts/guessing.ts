@@ -3,11 +3,11 @@ import { createRateLimit } from "#http/rateLimit.ts";
 
 const WINDOW_SECONDS = 15 * 60;
 
-/** Runs an attempt at an account's secret, which gives the user's id if it was right. */
-export type GuardedGuess = (
+/** Runs an attempt at an account's secret, which gives nothing if it was wrong. */
+export type GuardedGuess = <Found>(
   who: { email: string; address: string },
-  attempt: () => Promise<string | undefined>,
-) => Promise<string | undefined>;
+  attempt: () => Promise<Found | undefined>,
+) => Promise<Found | undefined>;
 
 /** The tightest limit is on the pair, so that a stranger's wrong tries don't lock the owner out. */
 export function guardGuesses(db: Database, secrets: string): GuardedGuess {

@@ -19,11 +19,22 @@ export function getUser(sql: Sql, id: string): Promise<User> {
   return sql.one("select id, name, email, locale, support_staff from users where id = $1", [id]);
 }
 
-export function findCredentials(
-  sql: Sql,
-  email: string,
-): Promise<{ userId: string; passwordHash: string } | undefined> {
+export type Credentials = { userId: string; passwordHash: string };
+
+export function findCredentials(sql: Sql, email: string): Promise<Credentials | undefined> {
   return sql.first("select id as user_id, password_hash from users where email = $1", [email]);
+}
+
+/** False if the password has changed. Otherwise it can't until the transaction ends. */
+export async function lockCredentials(
+  sql: Sql,
+  { userId, passwordHash }: Credentials,
+): Promise<boolean> {
+  const locked = await sql.run("select from users where id = $1 and password_hash = $2 for share", [
+    userId,
+    passwordHash,
+  ]);
+  return locked > 0;
 }
 
 type UserChanges = Partial<Omit<User, "id" | "email"> & { passwordHash: string }>;

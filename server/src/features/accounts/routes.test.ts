@@ -122,6 +122,22 @@ describe("a new password", () => {
     expect((await signInAgain({ ...here, password: newPassword })).id).toBe(here.id);
   });
 
+  test("also ends the sign-ins that race it", async () => {
+    const owner = await signUp(server);
+    const stolen = [];
+    const keepSigningIn = async () => {
+      for (;;) stolen.push(await signInAgain(owner));
+    };
+
+    await Promise.allSettled([
+      ...Array.from({ length: 4 }, keepSigningIn),
+      owner.api.changePassword({ body: { currentPassword: owner.password, newPassword } }),
+    ]);
+
+    expect(stolen).not.toEqual([]);
+    for (const { api } of stolen) await expect(api.getAccount()).rejects.toMatchObject(signedOut);
+  });
+
   async function withResetCode() {
     const person = await signUp(server);
     const code = await issueResetCode(server.db, person.id, server.clock.now());

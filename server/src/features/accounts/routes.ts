@@ -14,8 +14,10 @@ import {
   findCredentials,
   getUser,
   insertUser,
+  lockCredentials,
   membershipsOf,
   updateUser,
+  type Credentials,
 } from "./queries.ts";
 import { redeemResetCode } from "./resets.ts";
 import {
@@ -36,22 +38,32 @@ export function accountRoutes(parts: Base & { tokens: Tokens }): Routes {
   // Apart, since whoever needs a reset has just used up their tries at the password.
   const guessCode = guardGuesses(db, "reset codes");
 
-  async function signIn(userId: string, deviceToken?: string): Promise<SignIn> {
-    // A device that the server doesn't know can still sign in, and then register again.
-    const deviceId = deviceToken ? await findDeviceId(db, deviceToken) : null;
-    const now = clock.now();
-    if (deviceId) await notePasswordOnDevice(db, { userId, deviceId }, now);
-    const who = { userId, deviceId, method: "password" as const, onlyRestaurantId: null };
-    return beginSignIn(db, tokens, who, now);
+  function signIn(credentials: Credentials, deviceToken?: string): Promise<SignIn> {
+    const { userId } = credentials;
+    return db.transaction(async (tx) => {
+      // Or a thief who signs in over and over would outlast a change of password.
+      if (!(await lockCredentials(tx, credentials))) throw new ApiError("wrong_credentials");
+      // A device that the server doesn't know can still sign in, and then register again.
+      const deviceId = deviceToken ? await findDeviceId(tx, deviceToken) : null;
+      const now = clock.now();
+      if (deviceId) await notePasswordOnDevice(tx, { userId, deviceId }, now);
+      const who = { userId, deviceId, method: "password" as const, onlyRestaurantId: null };
+      return beginSignIn(tx, tokens, who, now);
+    });
   }
 
-  async function setPassword(userId: string, password: string, kept: UserCaller | null) {
+  async function setPassword(
+    userId: string,
+    password: string,
+    kept: UserCaller | null,
+  ): Promise<Credentials> {
     const passwordHash = await hashPassword(password);
     await db.transaction(async (tx) => {
       await updateUser(tx, userId, { passwordHash });
       await endSignInsOfUser(tx, userId, kept);
     });
     await recheckStreams(userId);
+    return { userId, passwordHash };
   }
 
   async function recheckStreams(userId: string): Promise<void> {
@@ -65,31 +77,32 @@ export function accountRoutes(parts: Base & { tokens: Tokens }): Routes {
     const passwordHash = await hashPassword(body.password);
     const userId = await insertUser(db, { ...body, passwordHash });
     if (!userId) throw new ApiError("email_taken");
-    return signIn(userId, body.deviceToken);
+    return signIn({ userId, passwordHash }, body.deviceToken);
   });
 
   serve(routes, endpoints.signIn, async ({ body: { email, password, deviceToken }, context }) => {
     const address = context.var.clientAddress();
-    const userId = await guess({ email, address }, () => ownerOf(db, email, password));
-    if (!userId) throw new ApiError("wrong_credentials");
-    return signIn(userId, deviceToken);
+    const credentials = await guess({ email, address }, () => checkPassword(db, email, password));
+    if (!credentials) throw new ApiError("wrong_credentials");
+    return signIn(credentials, deviceToken);
   });
 
   serve(routes, endpoints.resetPassword, async ({ body, context }) => {
     const who = { email: body.email, address: context.var.clientAddress() };
     const userId = await guessCode(who, () => redeemResetCode(db, body, clock.now()));
     if (!userId) throw new ApiError("wrong_reset_code");
-    await setPassword(userId, body.password, null);
-    return signIn(userId, body.deviceToken);
+    return signIn(await setPassword(userId, body.password, null), body.deviceToken);
   });
 
   serve(routes, endpoints.changePassword, async ({ caller, body, context }) => {
     requirePassword(caller);
     const email = found((await getUser(db, caller.userId)).email);
     const address = context.var.clientAddress();
-    const userId = await guess({ email, address }, () => ownerOf(db, email, body.currentPassword));
-    if (!userId) throw new ApiError("wrong_password");
-    await setPassword(userId, body.newPassword, caller);
+    const current = await guess({ email, address }, () =>
+      checkPassword(db, email, body.currentPassword),
+    );
+    if (!current) throw new ApiError("wrong_password");
+    await setPassword(caller.userId, body.newPassword, caller);
     return {};
   });
 
@@ -114,9 +127,11 @@ export function accountRoutes(parts: Base & { tokens: Tokens }): Routes {
   return routes;
 }
 
-async function ownerOf(sql: Sql, email: string, password: string): Promise<string | undefined> {
+async function checkPassword(
+  sql: Sql,
+  email: string,
+  password: string,
+): Promise<Credentials | undefined> {
   const stored = await findCredentials(sql, email);
-  return stored && (await passwordMatches(stored.passwordHash, password))
-    ? stored.userId
-    : undefined;
+  return stored && (await passwordMatches(stored.passwordHash, password)) ? stored : undefined;
 }

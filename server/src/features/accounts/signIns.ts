@@ -86,10 +86,11 @@ export async function notePasswordOnDevice(
 
 /** A phone registers just after its first sign-in, which could not name it yet. */
 export async function placeSignIn(sql: Sql, signInId: string, deviceId: string): Promise<void> {
-  await sql.run("update sign_ins set device_id = $2 where id = $1 and device_id is null", [
-    signInId,
-    deviceId,
-  ]);
+  const live = await sql.run(
+    "update sign_ins set device_id = coalesce(device_id, $2) where id = $1",
+    [signInId, deviceId],
+  );
+  if (!live) throw new ApiError("unauthenticated");
 }
 
 export async function signOut(sql: Sql, caller: UserCaller, now: Instant): Promise<void> {
@@ -104,11 +105,14 @@ export async function endSignInsOfUser(
   userId: string,
   kept: UserCaller | null,
 ): Promise<void> {
+  await sql.run("delete from sign_ins where user_id = $1 and id is distinct from $2", [
+    userId,
+    kept?.signInId,
+  ]);
   await sql.run(
-    `with ended as (delete from sign_ins where user_id = $1 and id is distinct from $2)
-     update device_users set password_current = false
-     where user_id = $1 and device_id is distinct from $3`,
-    [userId, kept?.signInId, kept?.deviceId],
+    `update device_users set password_current = false
+     where user_id = $1 and device_id is distinct from $2`,
+    [userId, kept?.deviceId],
   );
 }
 

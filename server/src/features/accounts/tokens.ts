@@ -1,9 +1,14 @@
 import { hash, randomBytes, webcrypto } from "node:crypto";
-import { DAY_MS, idSchema, type Clock, type Role } from "@holdline/core";
+import { DAY_MS, idSchema, SECOND_MS, type Clock, type Role } from "@holdline/core";
 import { errors, jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
+import { z } from "zod";
 
 /** Each request checks the sign-in behind its token, so revoking one doesn't wait for this. */
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
+
+const claimsSchema = z.object({ sid: idSchema, exp: z.number() });
+type Claims = z.infer<typeof claimsSchema>;
 
 /** The signed tokens of people's sign-ins. */
 export type Tokens = {
@@ -21,6 +26,20 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
     false,
     ["sign", "verify"],
   );
+  // A signature is checked on the thread pool, where it can wait behind photos and passwords.
+  const verified = new LRUCache<string, Claims>({ max: 10_000 });
+
+  async function verify(token: string): Promise<Claims | undefined> {
+    try {
+      const options = { algorithms: ["HS256"], currentDate: new Date(clock.now()) };
+      const claims = claimsSchema.parse((await jwtVerify(token, key, options)).payload);
+      verified.set(token, claims);
+      return claims;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
 
   return {
     sign: (sub, sid, roles) =>
@@ -29,16 +48,8 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
         .setExpirationTime(new Date(Date.parse(clock.now()) + TOKEN_LIFE_MS))
         .sign(key),
     async signInIdOf(token) {
-      try {
-        const { payload } = await jwtVerify(token, key, {
-          algorithms: ["HS256"],
-          currentDate: new Date(clock.now()),
-        });
-        return idSchema.safeParse(payload.sid).data;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      const claims = verified.get(token) ?? (await verify(token));
+      return claims && claims.exp * SECOND_MS > Date.parse(clock.now()) ? claims.sid : undefined;
     },
   };
 }
