@@ -44,7 +44,7 @@ export function MainTabs(): ReactNode {
           tabBarActiveTintColor: ink.primary,
           tabBarInactiveTintColor: ink.muted,
           tabBarLabelPosition: "below-icon",
-          tabBarLabelStyle: TYPE.caption,
+          tabBarLabelStyle: [TYPE.caption, { fontFamily: "System" }],
           tabBarBadgeStyle: { color: ink.inverse },
           tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingTop: 4 },
           tabBarIcon: ({ focused }) => (

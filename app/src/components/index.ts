@@ -23,6 +23,7 @@ export { SubmitButton } from "./forms/SubmitButton.tsx";
 export { Input, SearchField, TextField } from "./forms/TextField.tsx";
 export { findTimezone, timezoneName, TimezonePicker } from "./forms/TimezonePicker.tsx";
 export { useSchemaForm, type SchemaForm } from "./forms/useSchemaForm.ts";
+export { WeekdayPicker } from "./forms/WeekdayPicker.tsx";
 export { Card, Divider } from "./layout/Card.tsx";
 export { List } from "./layout/List.tsx";
 export { Detail, Row } from "./layout/Row.tsx";

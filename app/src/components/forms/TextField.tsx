@@ -40,7 +40,10 @@ const KINDS = {
   search: { ...VERBATIM, role: "searchbox", enterKeyHint: "search" },
 } satisfies Record<string, TextInputProps>;
 
+export type Focusable = { focus(): void };
+
 type InputProps = {
+  ref?(input: Focusable | null | undefined): void;
   label: string;
   kind?: keyof typeof KINDS;
   value: string;

@@ -7,7 +7,7 @@ import { RadioGroup } from "./ChoiceRow.tsx";
 import { issueText } from "./issueText.ts";
 import { Labelled } from "./Labelled.tsx";
 import { Segmented } from "./Segmented.tsx";
-import { TextField, type TextFieldProps } from "./TextField.tsx";
+import { TextField, type Focusable, type TextFieldProps } from "./TextField.tsx";
 
 export const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 
@@ -19,14 +19,28 @@ function useBinding<Value>(): { field: AnyFieldApi; value: Value; error: string 
   return { field, value, error: issue && issueText(issue, t) };
 }
 
+/** Each form's text inputs in the order that they first appeared, for the return key to walk. */
+const inputsByForm = new WeakMap<object, Map<string, Focusable | null | undefined>>();
+
+function keepInput({ form, name }: AnyFieldApi, input: Focusable | null | undefined): void {
+  inputsByForm.set(form.store, (inputsByForm.get(form.store) ?? new Map()).set(name, input));
+}
+
+function moveOn({ form, name }: AnyFieldApi): void {
+  const inputs = [...(inputsByForm.get(form.store) ?? [])].filter(([, input]) => input);
+  const next = inputs[inputs.findIndex(([other]) => other === name) + 1]?.[1];
+  if (next) next.focus();
+  else if (!form.state.isSubmitting) void form.handleSubmit();
+}
+
 function BoundText(
   props: Omit<TextFieldProps, "value" | "error" | "onChange" | "onBlur">,
 ): ReactNode {
   const { field, value, error } = useBinding<string>();
-  const submit = () => !field.form.state.isSubmitting && field.form.handleSubmit();
   return (
     <TextField
-      onSubmit={submit}
+      ref={(input) => keepInput(field, input)}
+      onSubmit={() => moveOn(field)}
       {...props}
       value={value}
       error={error}

@@ -54,11 +54,7 @@ export function Row({
             {caption}
           </Text>
         ) : null}
-        {children ? (
-          <Inline gap={4} wrap>
-            {children}
-          </Inline>
-        ) : null}
+        {children ? <View style={styles.badges}>{children}</View> : null}
       </Stack>
       {value || detail ? (
         <View style={styles.figures}>
@@ -116,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
   },
+  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4, marginTop: 2 },
   figures: { maxWidth: "40%", gap: 2 },
   trailing: {
     flexDirection: "row",

@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,6 +48,7 @@ export function SheetPanel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const [unsaved, setUnsaved] = useState(false);
   const [asking, setAsking] = useState(false);
   const position = useSharedValue(-1);
@@ -54,7 +56,11 @@ export function SheetPanel({
     opacity: interpolate(position.get(), [-1, 0], [0, 0.55], "clamp"),
   }));
 
-  const requestClose = () => (unsaved ? setAsking(true) : onClose?.());
+  function requestClose(): void {
+    if (!unsaved) return onClose?.();
+    setAsking(true);
+    scroller.current?.scrollTo({ y: 0 });
+  }
   const onBackButton = useEffectEvent(() => {
     requestClose();
     return true;
@@ -100,10 +106,12 @@ export function SheetPanel({
           handleComponent={Grip}
           topInset={insets.top + GUTTER}
           enablePanDownToClose={onClose !== undefined && !unsaved}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           onClose={() => open && onClose?.()}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
             <Still frozen={!open}>
               <View
                 role="dialog"

@@ -51,7 +51,7 @@ export function TeamScreen({ route }: ScreenProps<TeamParams>): ReactNode {
         caption={member.email ?? undefined}
         onPress={editable ? open : undefined}
       >
-        <Badge label={t(`common:roles.${member.role}`)} tone={ROLE_EMBLEMS[member.role].tone} />
+        <Badge label={t(`common:roles.${member.role}`)} />
         {member.hasPin && <Badge icon="dialpad" label={t("pin.badge")} />}
       </Row>
     );

@@ -1,9 +1,8 @@
-import { endpoints, EVERY_WEEKDAY, localTimeOf, type Area, type TimeOfDay } from "@holdline/core";
+import { endpoints, localTimeOf, type Area, type TimeOfDay } from "@holdline/core";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  Chip,
   IconButton,
   Inline,
   MomentField,
@@ -11,6 +10,7 @@ import {
   SubmitButton,
   Text,
   useSchemaForm,
+  WeekdayPicker,
 } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
@@ -60,7 +60,7 @@ export function ScheduleForm({ area, onSaved }: { area: Area; onSaved(): void })
       <form.AppField name="weekdays">
         {(field) => (
           <field.Custom label={t("schedule.days")}>
-            <Weekdays value={field.state.value} onChange={field.handleChange} />
+            <WeekdayPicker value={field.state.value} onChange={field.handleChange} />
           </field.Custom>
         )}
       </form.AppField>
@@ -84,9 +84,9 @@ export function ScheduleForm({ area, onSaved }: { area: Area; onSaved(): void })
   );
 }
 
-type ListProps<Item> = { value: Item[]; onChange(value: Item[]): void };
+type TimesProps = { value: TimeOfDay[]; first: TimeOfDay; onChange(times: TimeOfDay[]): void };
 
-function Times({ value, first, onChange }: ListProps<TimeOfDay> & { first: TimeOfDay }): ReactNode {
+function Times({ value, first, onChange }: TimesProps): ReactNode {
   const { t } = useTranslation("setup");
   const format = useFormat();
   const last = value.at(-1);
@@ -119,24 +119,5 @@ function Times({ value, first, onChange }: ListProps<TimeOfDay> & { first: TimeO
         onPress={() => onChange([...value, last ? hoursAfter(last, USUAL_GAP_HOURS) : first])}
       />
     </Stack>
-  );
-}
-
-function Weekdays({ value, onChange }: ListProps<number>): ReactNode {
-  const format = useFormat();
-  return (
-    <Inline wrap>
-      {EVERY_WEEKDAY.map((day) => (
-        <Chip
-          key={day}
-          role="checkbox"
-          label={format.weekday(day)}
-          checked={value.includes(day)}
-          onPress={() =>
-            onChange(EVERY_WEEKDAY.filter((other) => value.includes(other) !== (other === day)))
-          }
-        />
-      ))}
-    </Inline>
   );
 }
