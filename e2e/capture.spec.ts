@@ -123,7 +123,7 @@ test("a new account gets as far as a submitted session, which a second device sh
 
   await tap("Pair a thermometer");
   await tap(/RayTemp Blue/);
-  await expect(text(SERIALS.blueTherm)).toBeVisible();
+  await expect(text(`Serial number ${SERIALS.blueTherm}`)).toBeVisible();
   await tap("Back");
 
   await tap("Start session");

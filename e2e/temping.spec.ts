@@ -34,7 +34,7 @@ test("offline, crew pick from the list, and a crash loses nothing", async ({
   await tap("Finish");
   await tap("Submit");
   await tap(/^11:00\sAM Done/);
-  await expect(text("Waiting to sync").first()).toBeVisible();
+  await expect(text("Not synced yet").first()).toBeVisible();
 
   await clock.set("2027-03-01T12:00Z");
   await phone.setAirplaneMode(false);
@@ -154,7 +154,7 @@ test("a franchisee sees the day but can't capture, and is asked to invite a mana
 
   await addMember(await openRestaurant(server), "franchisee", empty.manager);
   await phone.launch();
-  await tap("Switch restaurant");
+
   await tap(/^Test Kitchen/);
   await expect(button(/^11:00\sAM/)).toBeVisible();
   await expect(button(/session|check|thermometer/i)).toBeHidden();

@@ -10,7 +10,9 @@ import { useSessions, useSetup, useUnresolvedCorrections } from "#hooks/useLog.t
 import { useNow } from "#hooks/useNow.ts";
 import { NotificationsNotice } from "#screens/Alerts/index.ts";
 import { CorrectionRow } from "#screens/Correction/index.ts";
+import { ReviewNotice } from "#screens/Review/index.ts";
 import { SyncNotice } from "#screens/SyncQueue/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { boardOf } from "./board.ts";
 import { AreaCard } from "./components/AreaCard.tsx";
 import { NoAreas } from "./components/NoAreas.tsx";
@@ -46,7 +48,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       title={setup.name}
-      subtitle={[link && person?.name, format.date(today)].filter(Boolean).join(" · ")}
+      subtitle={dotted([link && person?.name, format.date(today)])}
       left={memberships.length > 1 ? switchRestaurant : null}
       right={link && switchPerson}
       footer={mayCapture && board.areas.length > 0 && <StartButton board={board} now={now} />}
@@ -55,6 +57,7 @@ export function HomeScreen(): ReactNode {
       <SyncNotice />
       {board.counts.total > 0 && <Today board={board} />}
       {mayCapture && <ThermometerChip />}
+      <ReviewNotice />
       {setup.closedDates.includes(today) && (
         <Banner tone="muted" icon="store-off-outline" title={t("closed")} />
       )}

@@ -8,6 +8,7 @@ import { useSession, useSetup } from "#hooks/useLog.ts";
 import { useNow } from "#hooks/useNow.ts";
 import { CorrectionRow } from "#screens/Correction/index.ts";
 import { SessionGone, useSessionWords } from "#screens/Temping/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { Items } from "./components/Items.tsx";
 import { Receipt } from "./components/Receipt.tsx";
 import { Submit } from "./components/Submit.tsx";
@@ -32,7 +33,7 @@ function Summary({ state }: { state: SessionState }): ReactNode {
   return (
     <Screen
       title={t("summary.title")}
-      subtitle={[area?.name, words.name(state)].join(" · ")}
+      subtitle={dotted([area?.name, words.name(state)])}
       footer={editable && <Submit state={state} />}
     >
       <Tally state={state} />

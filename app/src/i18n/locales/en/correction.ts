@@ -2,7 +2,7 @@ export const correction = {
   title: "Corrective action",
   gone: "There’s nothing to correct here",
   goneText: "The reading was voided, or it’s from an earlier day.",
-  outcomes: { open: "Open", resolved: "Resolved", discarded: "Discarded" },
+  outcomes: { resolved: "Resolved", discarded: "Discarded" },
   deadline: "Re-temp by {{time}}",
   lastGood: "Last good reading: {{temperature}} at {{time}}",
   noLastGood: "No good reading of it yet today",

@@ -4,7 +4,7 @@ export const correction: typeof en = {
   title: "Acción correctiva",
   gone: "Aquí no hay nada que corregir",
   goneText: "La lectura se anuló o es de un día anterior.",
-  outcomes: { open: "Abierta", resolved: "Resuelto", discarded: "Desechado" },
+  outcomes: { resolved: "Resuelto", discarded: "Desechado" },
   deadline: "Vuelve a medir antes de: {{time}}",
   lastGood: "Última lectura correcta: {{temperature}}, {{time}}",
   noLastGood: "Hoy aún no tiene una lectura correcta",

@@ -4,7 +4,7 @@ export const correction: typeof en = {
   title: "Action corrective",
   gone: "Il n’y a rien à corriger ici",
   goneText: "La mesure a été annulée, ou elle date d’un jour précédent.",
-  outcomes: { open: "En cours", resolved: "Résolu", discarded: "Jeté" },
+  outcomes: { resolved: "Résolu", discarded: "Jeté" },
   deadline: "Remesurer avant {{time}}",
   lastGood: "Dernière mesure conforme\u00a0: {{temperature}} à {{time}}",
   noLastGood: "Pas encore de mesure conforme aujourd’hui",

@@ -8,6 +8,7 @@ import type { Emblem } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useMay } from "#hooks/useAuth.ts";
 import { useNow } from "#hooks/useNow.ts";
+import { dotted } from "#services/reports/wording.ts";
 
 type CorrectionRowProps = { correction: Correction; areaName?: string };
 
@@ -49,7 +50,7 @@ export function CorrectionRow({ correction, areaName }: CorrectionRowProps): Rea
       icon={icon}
       tone={tone}
       title={reading.productName}
-      caption={[areaName, ...facts].filter(Boolean).join(" · ")}
+      caption={dotted([areaName, ...facts])}
       onPress={() => navigation.navigate(destination, { readingId: reading.id })}
     >
       <Badge label={label} tone={tone} />

@@ -7,6 +7,7 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
 import { ResultCard } from "#screens/Temping/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { Advice } from "./Advice.tsx";
 import { Attempts } from "./Attempts.tsx";
 import { Steps } from "./Steps.tsx";
@@ -31,7 +32,7 @@ export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps):
   return (
     <Screen
       title={t("title")}
-      subtitle={[area?.name, format.time(reading.at)].join(" · ")}
+      subtitle={dotted([area?.name, format.time(reading.at)])}
       toolbar={correction.nextAttempt && <TimeLeft correction={correction} now={now} />}
       footer={<Actions correction={correction} onRetemp={onRetemp} />}
     >

@@ -7,6 +7,7 @@ import { Button, Card, IconButton, IconTile, Inline, Stack, Text } from "#compon
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useMay } from "#hooks/useAuth.ts";
 import { useSetup } from "#hooks/useLog.ts";
+import { dotted } from "#services/reports/wording.ts";
 import type { AreaDay } from "../board.ts";
 import { useExtraCheck } from "../hooks/useOpenSession.ts";
 import { SessionRow, SessionTiles } from "./Sessions.tsx";
@@ -36,7 +37,7 @@ export function AreaCard({ day, now }: { day: AreaDay; now: Instant }): ReactNod
               {area.name}
             </Text>
             <Text variant="note" tone="muted">
-              {count === 0 ? t("area.noProducts") : caption.filter(Boolean).join(" · ")}
+              {count === 0 ? t("area.noProducts") : dotted(caption)}
             </Text>
           </Stack>
           {mayCapture && area.active && count > 0 && offersExtra && (

@@ -9,6 +9,7 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { useNow } from "#hooks/useNow.ts";
 import { PHASE_EMBLEMS, phaseOf, useSessionWords } from "#screens/Temping/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { useOpenSession } from "../hooks/useOpenSession.ts";
 
 type SessionProps = { state: SessionState; now: Instant };
@@ -35,7 +36,7 @@ export function SessionRow({ state, now }: SessionProps): ReactNode {
       <Icon name={icon} tone={tone} />
       <Stack gap={0} grow>
         <Text variant="strong">{words.name(state)}</Text>
-        <Text variant="note">{caption.filter(Boolean).join(" · ")}</Text>
+        <Text variant="note">{dotted(caption)}</Text>
       </Stack>
       <Countdown state={state} tone={tone} />
     </Pressable>

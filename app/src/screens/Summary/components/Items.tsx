@@ -1,10 +1,9 @@
 import type { LoggedReading, SessionState } from "@holdline/core";
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Row, Section, VerdictBadge } from "#components/index.ts";
-import { useFormat } from "#contexts/LocaleProvider.tsx";
-import { OffLineSheet, Thumbnail } from "#screens/Temping/index.ts";
+import { Row, Section } from "#components/index.ts";
+import { OffLineRow, ReadingRow } from "#screens/Logs/index.ts";
+import { OffLineSheet } from "#screens/Temping/index.ts";
 
 type ItemsProps = { state: SessionState; readings: LoggedReading[]; editable: boolean };
 
@@ -13,7 +12,9 @@ export function Items({ state, readings, editable }: ItemsProps): ReactNode {
   const [takingOff, setTakingOff] = useState(false);
   const takeOff = { label: t("offLine.title"), onPress: () => setTakingOff(true) };
   const absent = state.items.flatMap(({ product, readings: taken, offLine }) =>
-    offLine && taken.length === 0 ? [{ product, offLine }] : [],
+    offLine && taken.length === 0
+      ? [{ ...offLine, key: product.id, productNames: [product.name] }]
+      : [],
   );
 
   return (
@@ -25,27 +26,13 @@ export function Items({ state, readings, editable }: ItemsProps): ReactNode {
           ))}
         </Section>
       )}
-      {readings.length > 0 && (
+      {readings.length + absent.length > 0 && (
         <Section title={t("summary.items")}>
           {readings.map((reading) => (
-            <ItemRow key={reading.id} reading={reading} />
+            <ReadingRow key={reading.id} reading={reading} />
           ))}
-        </Section>
-      )}
-      {absent.length > 0 && (
-        <Section title={t("offLine.list")}>
-          {absent.map(({ product, offLine: { reason, note, scope, authorName } }) => (
-            <Row
-              key={product.id}
-              icon="food-off-outline"
-              tone="muted"
-              title={product.name}
-              caption={[
-                note ?? t(`offLine.reasons.${reason}`),
-                t(`offLine.scopes.${scope}`),
-                authorName,
-              ].join(" · ")}
-            />
+          {absent.map((record) => (
+            <OffLineRow key={record.key} record={record} />
           ))}
         </Section>
       )}
@@ -56,29 +43,5 @@ export function Items({ state, readings, editable }: ItemsProps): ReactNode {
         onClose={() => setTakingOff(false)}
       />
     </>
-  );
-}
-
-function ItemRow({ reading }: { reading: LoggedReading }): ReactNode {
-  const { t } = useTranslation("temping");
-  const navigation = useNavigation();
-  const format = useFormat();
-  const { id, inRange, voided, refusal } = reading;
-  return (
-    <Row
-      leading={<Thumbnail photoKey={reading.photoKey} />}
-      title={reading.productName}
-      value={format.temperature(reading.tempF, reading.limits)}
-      valueTone={inRange ? "primary" : "danger"}
-      detail={format.time(reading.capturedAt)}
-      struck={Boolean(voided ?? refusal)}
-      onPress={() => navigation.navigate("Reading", { readingId: id })}
-    >
-      <VerdictBadge inRange={inRange} />
-      {reading.source === "manual" && <Badge tone="amber" label={t("result.manual")} />}
-      {reading.awaitsApproval && <Badge tone="amber" label={t("result.awaitsApproval")} />}
-      {voided && <Badge label={t("summary.voided")} />}
-      {refusal && <Badge tone="danger" label={t("summary.refused")} />}
-    </Row>
   );
 }

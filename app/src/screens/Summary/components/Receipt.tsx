@@ -7,7 +7,7 @@ import { PHASE_EMBLEMS } from "#screens/Temping/index.ts";
 
 /** Who submitted the session and when it reached the server; or that it was missed. */
 export function Receipt({ state }: { state: SessionState }): ReactNode {
-  const { t } = useTranslation("temping");
+  const { t } = useTranslation(["temping", "logs"]);
   const format = useFormat();
   const { submit, status, late, onTimeByDeviceClock, signOff } = state;
 
@@ -24,15 +24,21 @@ export function Receipt({ state }: { state: SessionState }): ReactNode {
       {submit.receivedAt ? (
         <Badge
           icon="cloud-check-outline"
-          label={t("summary.syncedAt", { time: format.dateTime(submit.receivedAt) })}
+          label={t("logs:session.syncedAt", { when: format.dateTime(submit.receivedAt) })}
         />
       ) : (
-        <Badge tone="amber" icon="cloud-upload-outline" label={t("summary.notSynced")} />
+        <Badge tone="amber" icon="cloud-upload-outline" label={t("logs:marks.unsent")} />
       )}
-      {onTimeByDeviceClock && <Badge label={t("summary.byDeviceClock")} />}
-      {submit.timeUnverified && <Badge tone="amber" label={t("summary.timeUnverified")} />}
+      {onTimeByDeviceClock && <Badge label={t("logs:session.byDeviceClock")} />}
+      {submit.timeUnverified && <Badge tone="amber" label={t("logs:marks.timeUnverified")} />}
       {signOff && (
-        <Badge tone="primary" label={t("summary.signedOff", { name: signOff.authorName })} />
+        <Badge
+          tone="primary"
+          label={t("logs:session.signedOffBy", {
+            name: signOff.authorName,
+            when: format.dateTime(signOff.at),
+          })}
+        />
       )}
     </Row>
   );

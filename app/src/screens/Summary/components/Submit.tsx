@@ -4,8 +4,9 @@ import { useMutation } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ErrorBanner, Inline, Text, useSnackbar } from "#components/index.ts";
+import { Button, ErrorBanner, Inline, Stack, Text, useSnackbar } from "#components/index.ts";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
+import { ThumbButton } from "#screens/Temping/index.ts";
 
 function obstacleOf(state: SessionState, t: TFunction<"temping">): string | null {
   const { complete, remaining, corrections, progress } = state;
@@ -53,14 +54,15 @@ export function Submit({ state }: { state: SessionState }): ReactNode {
             onPress={() => navigation.navigate("Temping", { sessionId }, { pop: true })}
           />
         )}
-        <Button
-          label={t("summary.submit")}
-          icon="check"
-          busy={submit.isPending}
-          disabled={!state.complete}
-          grow
-          onPress={submit.mutate}
-        />
+        <Stack grow>
+          <ThumbButton
+            label={t("summary.submit")}
+            icon="send"
+            busy={submit.isPending}
+            disabled={!state.complete}
+            onPress={submit.mutate}
+          />
+        </Stack>
       </Inline>
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Figure, HeroCard, Icon } from "#components/index.ts";
 
 export function Tally({ state }: { state: SessionState }): ReactNode {
-  const { t } = useTranslation(["temping", "common"]);
+  const { t } = useTranslation(["temping", "common", "logs"]);
   const { items, progress, complete } = state;
   const readings = items.flatMap((item) => item.readings);
   const passed = readings.filter(({ inRange }) => inRange).length;
@@ -25,7 +25,7 @@ export function Tally({ state }: { state: SessionState }): ReactNode {
         value={readings.length - passed}
         tone="danger"
       />
-      <Figure label={t("result.manual")} value={manual} tone="amber" />
+      <Figure label={t("logs:marks.manual")} value={manual} tone="amber" />
     </HeroCard>
   );
 }

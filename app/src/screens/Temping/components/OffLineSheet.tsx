@@ -25,6 +25,7 @@ import {
 } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { noteFor, typedNoteSchema } from "../typed.ts";
 
 type Draft = FactDraft<Fact<"off_line">>;
@@ -77,9 +78,7 @@ function OffLine({ state, ticked, onClose }: OffLineProps): ReactNode {
     const why = note ?? t(`offLine.reasons.${reason}`);
     return (
       <>
-        <Text tone="muted">
-          {[names.join(", "), why, t(`offLine.scopes.${scope}`)].join(" · ")}
-        </Text>
+        <Text tone="muted">{dotted([names.join(", "), why, t(`offLine.scopes.${scope}`)])}</Text>
         <Text variant="strong" align="center">
           {t("offLine.pin")}
         </Text>

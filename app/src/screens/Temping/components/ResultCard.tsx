@@ -1,10 +1,11 @@
-import { loggedReadings, type Entry } from "@holdline/core";
+import { entriesAbout, type Entry } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge, Card, Inline, Stack, Text, VerdictBadge } from "#components/index.ts";
+import { Card, Inline, Stack, Text, VerdictBadge } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useEntries } from "#hooks/useLog.ts";
+import { MarkBadges } from "#screens/Logs/index.ts";
 import { Degrees } from "./Degrees.tsx";
 import { Thumbnail } from "./Thumbnail.tsx";
 
@@ -13,8 +14,7 @@ export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNod
   const format = useFormat();
   const { id, productName, tempF, limits, inRange, photoKey, source } = reading;
   const tone = inRange ? "primary" : "danger";
-  const about = useEntries().filter((entry) => "readingId" in entry && entry.readingId === id);
-  const [logged] = loggedReadings([reading, ...about], reading.at);
+  const approved = entriesAbout(useEntries(), "approval", id).length > 0;
 
   return (
     <View role="status" aria-label={t("result.title")} aria-live="polite">
@@ -32,8 +32,7 @@ export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNod
         </Inline>
         {source === "manual" && (
           <Inline gap={4} wrap>
-            <Badge tone="amber" icon="pencil-outline" label={t("result.manual")} />
-            {logged?.awaitsApproval && <Badge tone="amber" label={t("result.awaitsApproval")} />}
+            <MarkBadges marks={["manual", approved ? "approved" : "awaitsApproval"]} />
           </Inline>
         )}
       </Card>
