@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyCard, ErrorBanner, List, QueryView, Screen } from "#components/index.ts";
 import { useNow } from "#hooks/useNow.ts";
+import type { ScreenProps } from "#routes.ts";
+import { withoutRepeats } from "#services/alerts/standing.ts";
 import { AlertRow } from "./components/AlertRow.tsx";
 import { DigestSheet } from "./components/DigestSheet.tsx";
 import { DutyCard } from "./components/DutyCard.tsx";
@@ -11,7 +13,7 @@ import { useInbox } from "./hooks/useInbox.ts";
 import { useMarkRead } from "./hooks/useMarkRead.ts";
 import type { AlertsParams } from "./index.ts";
 
-export function AlertsScreen({ route }: { route: { params?: AlertsParams } }): ReactNode {
+export function AlertsScreen({ route }: ScreenProps<AlertsParams>): ReactNode {
   const { t } = useTranslation("alerts");
   const navigation = useNavigation();
   const now = useNow();
@@ -24,7 +26,7 @@ export function AlertsScreen({ route }: { route: { params?: AlertsParams } }): R
   return (
     <Screen title={t("title")} body="list">
       <List
-        items={inbox.data ?? []}
+        items={withoutRepeats(inbox.data ?? [], now)}
         keyOf={({ id }) => id}
         renderItem={(alert) => (
           <AlertRow alert={alert} isNew={newIds.includes(alert.id)} now={now} />
@@ -43,7 +45,7 @@ export function AlertsScreen({ route }: { route: { params?: AlertsParams } }): R
             )}
           </QueryView>
         }
-        onEndReached={() => inbox.hasNextPage && inbox.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={inbox.loadMore}
         onRefresh={inbox.refetch}
       />
       <DigestSheet

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { match, P } from "ts-pattern";
 import { useStore } from "zustand";
 import { useServices } from "#contexts/ServicesProvider.tsx";
-import { useMay, useRestaurantId } from "#hooks/useAuth.ts";
+import { useAuth, useMay } from "#hooks/useAuth.ts";
 
 /** The only subject, or the only one that is left to do. */
 function onlyOne(ids: string[], states: SessionState[]): string | undefined {
@@ -14,16 +14,19 @@ function onlyOne(ids: string[], states: SessionState[]): string | undefined {
   return [ids, left].find(({ length }) => length === 1)?.[0];
 }
 
-/** Mounted beside the tabs, so only once someone is in and a restaurant is open. */
+/** Follows a tap on an alert, as soon as the screen that it leads to exists. */
 export function NoticeTaps(): null {
   const { navigate } = useNavigation();
   const { alerts, log } = useServices();
   const { target } = useStore(alerts.taps.store);
-  const openId = useRestaurantId();
+  const { person, restaurantId } = useAuth();
+  const loadedId = useStore(log.store, ({ setup }) => setup?.restaurantId);
   const captures = useMay("capture");
 
   useEffect(() => {
-    if (!target || (target.restaurantId ?? openId) !== openId) return;
+    if (!target || !person) return;
+    const isOpen = loadedId === restaurantId && loadedId === (target.restaurantId ?? loadedId);
+    if (!isOpen && target.opens !== "support") return;
     alerts.taps.clear();
     match([target.opens, onlyOne(target.ids, log.sessions())])
       .with(["session", P.string.select()], (sessionId) =>
@@ -38,9 +41,11 @@ export function NoticeTaps(): null {
       .with([P.union("digest", "alerts"), P.select()], (digestId) =>
         navigate("Tabs", { screen: "Alerts", params: { digestId } }, { pop: true }),
       )
-      .with(["support", P._], () => navigate("Support"))
+      .with(["support", P._], () =>
+        navigate(person.isSupport ? "SupportInbox" : "Support", undefined, { pop: true }),
+      )
       .exhaustive();
-  }, [target, openId, captures, alerts, log, navigate]);
+  }, [target, person, restaurantId, loadedId, captures, alerts, log, navigate]);
 
   return null;
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@holdline/core";
+import { realTime } from "@holdline/dev/node/time.ts";
 import { createNotifications } from "@holdline/dev/notifications/centre.ts";
 import { fakePushGateway } from "@holdline/dev/push/gateway.ts";
 import { sampleAlert } from "@holdline/dev/push/sampleAlert.ts";
@@ -6,6 +7,7 @@ import { addMember, openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { startTestServer } from "@holdline/dev/server/testServer.ts";
 import { describe, expect, test } from "vitest";
 import { eventually, startShift } from "../test/shift.ts";
+import { testPath } from "./testPath.ts";
 
 const server = await startTestServer();
 const at = (time: string) => `2027-03-01T${time}:00.000Z`;
@@ -226,6 +228,14 @@ test("a test goes to the server and comes back over the stream", async () => {
   const { phone } = await onShift({ liveStream: true });
   await phone.services.alerts.sendTest();
   await eventually(() => shown(phone)).toEqual(["Test alert"]);
+});
+
+test("a test that the gateway doesn't bring back is reported as lost", async () => {
+  const { api } = (await onShift()).phone.services;
+  const impatient = { after: (_: number, run: () => void) => realTime(server.clock).after(0, run) };
+  await expect(testPath(api, fakePushGateway(), impatient)).rejects.toMatchObject({
+    reason: "test_lost",
+  });
 });
 
 test("exact alarms are in doubt until their setting is visited, and again once one is late", async () => {

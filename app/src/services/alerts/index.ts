@@ -1,29 +1,29 @@
-import { MINUTE_MS, SECOND_MS, type Alert, type PushMessage } from "@holdline/core";
+import { MINUTE_MS, type Alert, type PushMessage } from "@holdline/core";
 import { match } from "ts-pattern";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { AppError } from "#api/AppError.ts";
 import type { Cancel } from "#platform/system.ts";
 import type { AuthState } from "../auth/state.ts";
 import { bestEffort } from "../oneAtATime.ts";
 import type { Sync } from "../sync/sync.ts";
 import { createTimer } from "../timer.ts";
+import { createInbox, type Inbox } from "./inbox.ts";
 import { createNotifier, ledgerSchema } from "./notifier.ts";
 import { createPlanKeeper, type PlanKeeper, type PlanParts } from "./planKeeper.ts";
 import { createShifts, type ShiftParts } from "./shifts.ts";
 import { createStreamGateway } from "./streamGateway.ts";
 import { createTaps, type Taps } from "./taps.ts";
+import { testPath } from "./testPath.ts";
 
 /** For a network that lets requests through but holds the stream back. */
 const COLLECT_EVERY_MS = 2 * MINUTE_MS;
-const TEST_WAIT_MS = 10 * SECOND_MS;
 const LEDGER = "notification ledger";
 
 export type Alerts = Pick<PlanKeeper, "store" | "askPermission" | "allowExactAlarms"> & {
   /** The alerts that came last. When it changes, the list on the server has too. */
   arrivals: StoreApi<{ latest: Alert[] }>;
+  inbox: Inbox;
   taps: Taps;
   setOnShift(onShift: boolean): Promise<void>;
-  /** Settles when the test has come back over the gateway, or rejects with `test_lost`. */
   sendTest(): Promise<void>;
   /** Collects what is waiting and renews the plan. Never rejects. */
   catchUp(): Promise<void>;
@@ -54,6 +54,7 @@ export function createAlerts(parts: AlertParts): Alerts {
   });
   const shifts = createShifts(parts);
   const plan = createPlanKeeper(parts, notifier, shifts);
+  const inbox = createInbox(parts);
   const taps = createTaps(platform, auth);
   const arrivals = createStore<{ latest: Alert[] }>(() => ({ latest: [] }));
   const collectTimer = createTimer(system, keepCollecting);
@@ -71,11 +72,16 @@ export function createAlerts(parts: AlertParts): Alerts {
     await api.acknowledgeAlerts({ body: { alerts: seen } });
   }
 
+  async function collect(): Promise<void> {
+    const { alerts } = await api.collectAlerts();
+    await receive(alerts);
+    // What the background task shows may be opened later, with no network.
+    if (alerts.length > 0 && auth.store.getState().person) await inbox.page();
+  }
+
   async function catchUp(): Promise<void> {
-    if (listeningDevice(auth.store.getState())) {
-      const collecting = api.collectAlerts().then(({ alerts }) => receive(alerts));
-      await Promise.allSettled([collecting, shifts.exchange()]);
-    }
+    if (listeningDevice(auth.store.getState()))
+      await Promise.allSettled([collect(), shifts.exchange()]);
     await bestEffort(plan.renew());
   }
 
@@ -110,7 +116,7 @@ export function createAlerts(parts: AlertParts): Alerts {
     const deviceId = listeningDevice(state);
     if (deviceId !== listeningDevice(before)) register(deviceId);
     if (deviceId) refreshShift();
-    else void bestEffort(notifier.clear());
+    else void Promise.allSettled([notifier.clear(), inbox.forget()]);
   }
 
   return {
@@ -118,6 +124,7 @@ export function createAlerts(parts: AlertParts): Alerts {
     askPermission: plan.askPermission,
     allowExactAlarms: plan.allowExactAlarms,
     arrivals,
+    inbox,
     taps,
     catchUp,
     async setOnShift(onShift) {
@@ -125,20 +132,7 @@ export function createAlerts(parts: AlertParts): Alerts {
       await plan.renew();
       refreshShift();
     },
-    sendTest() {
-      const waits: Cancel[] = [];
-      return new Promise<void>((resolve, reject) => {
-        waits.push(
-          gateway.onMessage((message) => {
-            if (message.type === "alerts" && message.alerts.some(({ kind }) => kind === "test"))
-              resolve();
-          }),
-        );
-        api.sendTestAlert().then(() => {
-          waits.push(system.after(TEST_WAIT_MS, () => reject(new AppError("test_lost"))));
-        }, reject);
-      }).finally(() => waits.forEach((cancel) => cancel()));
-    },
+    sendTest: () => testPath(api, gateway, system),
     start() {
       if (watchers.length > 0) return;
       watchers = [

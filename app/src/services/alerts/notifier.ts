@@ -67,11 +67,6 @@ function contentOf(
   return { title, body, data: { target: JSON.stringify(target) } };
 }
 
-/** The offset to the server's clock wanders by milliseconds, which is no reason to reschedule. */
-function fingerprintOf({ at, title, body, data }: ScheduledNotice): string {
-  return JSON.stringify([Math.round(at / (MINUTE_MS / 6)), title, body, data]);
-}
-
 export function createNotifier({ notifications, clock, storage, locale }: NotifierParts): Notifier {
   const mutex = new Mutex();
 
@@ -102,6 +97,11 @@ export function createNotifier({ notifications, clock, storage, locale }: Notifi
       quiet: alarm.kind === "missed",
       at: clock.toDeviceMs(alarm.at),
     };
+  }
+
+  /** All that goes into its notice, and much quicker to work out than the words. */
+  function fingerprintOf({ at, subjects }: Alarm, { name, timezone }: Setup): string {
+    return JSON.stringify([clock.toDeviceMs(at), locale(), name, timezone, subjects]);
   }
 
   async function responseTo(
@@ -159,10 +159,9 @@ export function createNotifier({ notifications, clock, storage, locale }: Notifi
         if (!plan || !allowed) return { ringsLate };
         for (const alarm of plan.alarms) {
           if (alarm.at <= now || alarm.id in ledger.alerts) continue;
-          const notice = noticeOfAlarm(alarm, plan.setup);
-          const fingerprint = fingerprintOf(notice);
+          const fingerprint = fingerprintOf(alarm, plan.setup);
           if (!options?.afresh && ledger.alarms[alarm.id]?.fingerprint === fingerprint) continue;
-          await notifications.schedule(notice);
+          await notifications.schedule(noticeOfAlarm(alarm, plan.setup));
           ledger.alarms[alarm.id] = { at: alarm.at, fingerprint };
         }
         return { ringsLate };

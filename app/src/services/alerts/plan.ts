@@ -21,8 +21,10 @@ import {
 /** iOS keeps 64 and silently drops the rest. */
 export const MAX_SCHEDULED = 60;
 export const GRACE_WARNING_MIN = 5;
-export const RETEMP_WARNING_MIN = 15;
 export const DAYS_AHEAD = 7;
+const RETEMP_WARNING_MIN = 15;
+/** So that a missed session's reminder isn't taken for the next day's. */
+const LEFT_SHOWING_MIN = 6 * 60;
 
 /** Why this phone rings. A personal phone does so only during its owner's shift. */
 export type Duty = { sharedDevice: boolean; shiftEndsAt: Instant | null; manager: boolean };
@@ -76,13 +78,16 @@ export function planAlarms(setup: Setup, log: readonly Entry[], duty: Duty, now:
 function sessionCues(setup: Setup, date: LocalDate, log: readonly Entry[], now: Instant): Cue[] {
   const submits = log.filter(({ kind }) => kind === "submit");
   return sessionsOn(setup, date)
+    .filter(({ deadline }) => now < minutesAfter(deadline, LEFT_SHOWING_MIN))
     .filter((session) => sessionState(session, setup, submits, now).status !== "submitted")
     .flatMap(({ id, areaId, dueAt, deadline }): Cue[] => {
       const subject = { id, name: findArea(setup, areaId)?.name ?? "", deadline };
       const warnAt = minutesAfter(deadline, -GRACE_WARNING_MIN);
       return [
         { kind: "due", at: dueAt, subject },
-        ...(warnAt > dueAt ? [{ kind: "grace", at: warnAt, subject } as const] : []),
+        ...(dueAt < warnAt && now < deadline
+          ? [{ kind: "grace", at: warnAt, subject } as const]
+          : []),
         { kind: "missed", at: deadline, subject },
       ];
     });

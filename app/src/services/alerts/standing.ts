@@ -21,3 +21,15 @@ export function standingOf(alert: Alert, now: Instant): Standing {
 export function needsAttention(alert: Alert, now: Instant): boolean {
   return !alert.read && standingOf(alert, now) === "open";
 }
+
+/** Leaves out a past reminder whose session was then missed: that alert tells the rest. */
+export function withoutRepeats(alerts: Alert[], now: Instant): Alert[] {
+  const missed = new Set(
+    alerts.flatMap(({ kind, sessionIds }) => (kind === "missed" ? sessionIds : [])),
+  );
+  const isRepeat = (alert: Alert) =>
+    alert.kind === "reminder" &&
+    standingOf(alert, now) !== "open" &&
+    alert.sessionIds.some((id) => missed.has(id));
+  return alerts.filter((alert) => !isRepeat(alert));
+}

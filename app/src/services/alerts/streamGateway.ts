@@ -9,6 +9,7 @@ import { createParser } from "eventsource-parser";
 import type { Network } from "#platform/network.ts";
 import type { PushGateway } from "#platform/push.ts";
 import type { Cancel, System } from "#platform/system.ts";
+import { bestEffort } from "../oneAtATime.ts";
 
 const DEAD_AFTER_MS = 2.5 * HEARTBEAT_MS;
 const FIRST_RETRY_MS = SECOND_MS;
@@ -26,15 +27,13 @@ export function createStreamGateway(
   deviceToken: () => Promise<string>,
 ): PushGateway {
   const handlers = new Set<(message: PushMessage) => void>();
-  let failures = 0;
 
   function dispatch({ data }: { data: string }): void {
     const message = pushMessageSchema.parse(JSON.parse(data));
-    failures = 0;
     for (const handle of handlers) handle(message);
   }
 
-  async function read(signal: AbortSignal, onSignOfLife: () => void): Promise<void> {
+  async function read(signal: AbortSignal, onHeartbeat: () => void): Promise<void> {
     const { status, body } = await network.openStream(apiUrl + endpoints.streamAlerts.path, {
       headers: { Accept: "text/event-stream", Authorization: `Bearer ${await deviceToken()}` },
       signal,
@@ -42,11 +41,10 @@ export function createStreamGateway(
     if (status !== 200 || body === null) return;
     const reader = body.getReader();
     const decoder = new TextDecoder();
-    const parser = createParser({ onEvent: dispatch });
+    const parser = createParser({ onEvent: dispatch, onComment: onHeartbeat });
     for (;;) {
       const { done, value } = await reader.read();
       if (done || signal.aborted) return;
-      onSignOfLife();
       parser.feed(decoder.decode(value, { stream: true }));
     }
   }
@@ -54,32 +52,35 @@ export function createStreamGateway(
   function stayConnected(): Cancel {
     let attempt = new AbortController();
     let cancelTimer: Cancel = () => {};
+    let failures = 0;
 
     function connectIn(ms: number): void {
       cancelTimer();
       cancelTimer = system.after(ms, connect);
     }
 
-    function connect(): void {
+    // Wi-Fi that drops ends no connection. Only the missing heartbeat tells.
+    function hearHeartbeat(): void {
+      failures = 0;
+      connectIn(DEAD_AFTER_MS);
+    }
+
+    async function connect(): Promise<void> {
       attempt.abort();
       attempt = new AbortController();
       const { signal } = attempt;
-      // Wi-Fi that drops ends no connection. Only the missing heartbeat tells.
-      const awaitHeartbeat = () => connectIn(DEAD_AFTER_MS);
-      const retry = () => {
-        if (signal.aborted) return;
-        const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-        connectIn((ceiling * (1 + system.random())) / 2);
-      };
-      awaitHeartbeat();
-      read(signal, awaitHeartbeat).then(retry, retry);
+      connectIn(DEAD_AFTER_MS);
+      await bestEffort(read(signal, hearHeartbeat));
+      if (signal.aborted) return;
+      const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+      connectIn((ceiling * (1 + system.random())) / 2);
     }
 
     const watches = [
       network.onChange((connected) => connected && connect()),
       system.onActiveChange((inForeground) => inForeground && connect()),
     ];
-    connect();
+    void connect();
     return () => {
       for (const cancel of [...watches, cancelTimer]) cancel();
       attempt.abort();

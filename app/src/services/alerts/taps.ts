@@ -30,7 +30,7 @@ export function createTaps({ system, notifications }: ServicePlatform, auth: Aut
   function enterRestaurant(): void {
     const { target } = store.getState();
     const { person, memberships, restaurantId } = auth.store.getState();
-    if (!target || !person) return;
+    if (!target || !person || target.opens === "support") return;
     const wanted = target.restaurantId ?? restaurantId ?? memberships[0]?.restaurantId;
     const membership = memberships.find((one) => one.restaurantId === wanted);
     if (!membership) clear();

@@ -13,24 +13,21 @@ export const targetSchema = z.object({
 export type Target = z.infer<typeof targetSchema>;
 
 export function targetOfAlert(alert: Alert): Target {
-  return (
-    match<Alert, Target>(alert)
-      .with({ kind: "reminder" }, { kind: "missed" }, ({ restaurantId, sessionIds }) => ({
-        opens: "session",
-        ids: sessionIds,
-        restaurantId,
-      }))
-      .with({ kind: "discard" }, ({ restaurantId, food }) => ({
-        opens: "correction",
-        ids: [food.readingId],
-        restaurantId,
-      }))
-      .with({ kind: "digest" }, ({ id }) => ({ opens: "digest", ids: [id] }))
-      // Staff have no tabs to leave: their app opens on the support inbox.
-      .with({ kind: "support" }, () => ({ opens: "support", ids: [] }))
-      .with({ kind: "test" }, () => ({ opens: "alerts", ids: [] }))
-      .exhaustive()
-  );
+  return match<Alert, Target>(alert)
+    .with({ kind: "reminder" }, { kind: "missed" }, ({ restaurantId, sessionIds }) => ({
+      opens: "session",
+      ids: sessionIds,
+      restaurantId,
+    }))
+    .with({ kind: "discard" }, ({ restaurantId, food }) => ({
+      opens: "correction",
+      ids: [food.readingId],
+      restaurantId,
+    }))
+    .with({ kind: "digest" }, ({ id }) => ({ opens: "digest", ids: [id] }))
+    .with({ kind: "support" }, () => ({ opens: "support", ids: [] }))
+    .with({ kind: "test" }, () => ({ opens: "alerts", ids: [] }))
+    .exhaustive();
 }
 
 export function targetOfAlarm({ kind, subjects }: Alarm, restaurantId: string): Target {

@@ -42,9 +42,11 @@ function franchiseesDue(sql: Sql, now: Instant): Promise<Franchisee[]> {
        'restaurantId', restaurant_id, 'restaurantName', name, 'timezone', timezone
      ) order by name) as places
      from memberships join restaurants on restaurants.id = restaurant_id
-     left join digest_days using (user_id)
+     left join digest_days using (user_id) left join session_plans using (restaurant_id)
      where role = 'franchisee' and ended_at is null and coalesce(next_at <= $1, true)
-     group by user_id`,
+     group by user_id
+     -- After downtime, wait until the sessions of the lost days have been made.
+     having coalesce(min(renew_at) > $1, true)`,
     [now],
   );
 }

@@ -3,6 +3,7 @@ import { streamSSE } from "hono/streaming";
 import { authorize, reaches } from "#http/access.ts";
 import { found } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
+import { createRateLimit } from "#http/rateLimit.ts";
 import { createRoutes, serve, type Routes } from "#http/routes.ts";
 import { acknowledge, waitingFor } from "./deliveries.ts";
 import { inboxPage, markRead } from "./inbox.ts";
@@ -12,6 +13,7 @@ import { changeShift, shiftsOf } from "./shifts.ts";
 
 export function alertRoutes({ db, clock }: Base, sender: PushSender): Routes {
   const routes = createRoutes();
+  const tests = createRateLimit(db, { name: "test alerts", tries: 10, perSeconds: 60 });
 
   serve(routes, endpoints.listAlerts, ({ caller, query }) => inboxPage(db, caller, query.before));
 
@@ -49,6 +51,7 @@ export function alertRoutes({ db, clock }: Base, sender: PushSender): Routes {
   });
 
   serve(routes, endpoints.sendTestAlert, async ({ caller }) => {
+    await tests.spend(caller.deviceId);
     const test: Draft = { content: { kind: "test" }, recipientIds: [caller.deviceId] };
     const [push] = await db.transaction((tx) => raise(tx, sender, [test], clock.now()));
     return { id: found(push).alertId };
@@ -61,7 +64,9 @@ export function alertRoutes({ db, clock }: Base, sender: PushSender): Routes {
 
   serve(routes, endpoints.setShift, async ({ caller, params, body }) => {
     await authorize(db, caller, "capture", "restaurant", params.id);
-    await changeShift(db, { ...body, userId: caller.userId, restaurantId: params.id }, clock.now());
+    // A sign-in begins a shift at each of a person's restaurants, so going home ends them all.
+    const restaurantId = body.onShift ? params.id : caller.onlyRestaurantId;
+    await changeShift(db, { ...body, userId: caller.userId, restaurantId }, clock.now());
     return {};
   });
 

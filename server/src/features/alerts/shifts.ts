@@ -1,6 +1,7 @@
 import { countedAt, earlierOf, type Instant, type Shift } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
 import type { LogEvent } from "#features/feature.ts";
+import type { UserCaller } from "#http/caller.ts";
 
 export type ShiftChange = {
   userId: string;
@@ -23,6 +24,20 @@ export async function changeShift(sql: Sql, change: ShiftChange, now: Instant): 
      where shifts.since <= excluded.since or shifts.since > $5`,
     [change.userId, change.restaurantId, change.onShift, earlierOf(change.since ?? now, now), now],
   );
+}
+
+/** Handing a shared device on doesn't end the shift of someone whose own phone is signed in. */
+export async function endShiftAtSignOut(sql: Sql, caller: UserCaller, now: Instant): Promise<void> {
+  const { userId, deviceId, onlyRestaurantId } = caller;
+  const ownPhones = await sql.run(
+    `with shared as not materialized (select device_id from device_links where unlinked_at is null)
+     select from sign_ins
+     where user_id = $1 and device_id <> $2 and exists (select from shared where device_id = $2)
+       and not exists (select from shared where device_id = sign_ins.device_id)`,
+    [userId, deviceId],
+  );
+  if (ownPhones === 0)
+    await changeShift(sql, { userId, restaurantId: onlyRestaurantId, onShift: false }, now);
 }
 
 /** Opening a session begins a shift, and so does joining one that somebody else opened. */

@@ -57,7 +57,7 @@ export const alerts = {
   },
   shift: {
     on: "You’re on shift",
-    onText: "Reminders ring until {{time}}.",
+    onText: "You get reminders until {{time}}.",
     off: "You’re off shift",
     offText: "Start your shift to get reminders.",
     offManagerText: "You still hear of missed sessions.",

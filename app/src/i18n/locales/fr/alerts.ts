@@ -60,7 +60,7 @@ export const alerts: typeof en = {
   },
   shift: {
     on: "Vous êtes en service",
-    onText: "Les rappels sonnent jusqu’à {{time}}.",
+    onText: "Vous recevez les rappels jusqu’à {{time}}.",
     off: "Vous n’êtes pas en service",
     offText: "Commencez votre service pour recevoir les rappels.",
     offManagerText: "Les contrôles manqués vous sont toujours signalés.",

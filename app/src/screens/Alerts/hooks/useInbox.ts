@@ -1,18 +1,29 @@
 import type { Alert } from "@holdline/core";
-import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useApi } from "#hooks/useApi.ts";
-import { useAuth } from "#hooks/useAuth.ts";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useServices } from "#contexts/ServicesProvider.tsx";
 
-/** The person's alerts, newest first. */
-export function useInbox(): UseInfiniteQueryResult<Alert[]> {
-  const api = useApi();
-  const { person } = useAuth();
-  return useInfiniteQuery({
-    queryKey: ["alerts", person?.id],
-    queryFn: ({ pageParam: before, signal }) =>
-      api.listAlerts({ query: { before }, as: "user", signal }),
+type InboxView = {
+  /** Newest first. Until the server has answered, those that the phone has kept. */
+  data: Alert[] | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+  loadMore(): void;
+};
+
+export function useInbox(): InboxView {
+  const { inbox } = useServices().alerts;
+  const kept = useQuery({ queryKey: ["kept alerts"], queryFn: inbox.kept });
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ["alerts"],
+    queryFn: ({ pageParam }) => inbox.page(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ alerts, more }) => (more ? alerts.at(-1)?.id : undefined),
     select: ({ pages }) => pages.flatMap(({ alerts }) => alerts),
   });
+  return {
+    data: data ?? kept.data ?? undefined,
+    error,
+    refetch,
+    loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }),
+  };
 }
