@@ -47,6 +47,8 @@ export type PhoneControls = {
   tapNotification(id: string): void;
   /** The next launch is the one that this tap caused. */
   tapNotificationWhileClosed(id: string): void;
+  /** Goes straight to a screen, for the screenshot tour. Tests tap their way there. */
+  openScreen(route: { name: string; params?: object }): void;
   /**
    * The app learns its clock's offset from each answer, so none may arrive while only one of the
    * two clocks has moved. Requests wait from here until `finishTimeTravel`.

@@ -2,6 +2,7 @@ import type { Platform } from "@holdline/app/src/platform/index.ts";
 import { openDatabase } from "@holdline/app/src/platform/native/database.ts";
 import { system as realSystem } from "@holdline/app/src/platform/native/system.ts";
 import type { System } from "@holdline/app/src/platform/system.ts";
+import { navigationRef } from "@holdline/app/src/routes.ts";
 import { savePairing } from "@holdline/app/src/services/thermometer/pairing.ts";
 import { toInstant } from "@holdline/core";
 import { createStore } from "zustand/vanilla";
@@ -115,6 +116,12 @@ export async function createBrowserPhone(): Promise<{
       notifications.reportTap();
     },
     tapNotificationWhileClosed: notifications.tap,
+    openScreen(route) {
+      if (!navigationRef.getRootState()?.routeNames.includes(route.name)) {
+        throw new Error(`${route.name} can't be opened from here`);
+      }
+      navigationRef.dispatch({ type: "NAVIGATE", payload: { ...route, pop: true } });
+    },
     async beginTimeTravel(to) {
       await network.hold();
       clock.jumpAhead(to);

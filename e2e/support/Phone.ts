@@ -1,5 +1,5 @@
 import type { PhoneControls } from "@holdline/dev/browser/controls.ts";
-import { expect, type Page } from "@playwright/test";
+import { expect, type FrameLocator, type Page } from "@playwright/test";
 import sharp from "sharp";
 
 type RemoteControls = {
@@ -10,9 +10,20 @@ type RemoteControls = {
 
 function remoteControls(page: Page): RemoteControls {
   return new Proxy({} as RemoteControls, {
-    get: (_, name) => (argument) =>
-      page.evaluate(([name, argument]) => window.phone[name](argument), [name, argument]),
+    get: (_, name: keyof PhoneControls) => (argument: unknown) =>
+      page.evaluate((call) => window.phone[call.name](call.argument as never), { name, argument }),
   });
+}
+
+type Login = { email: string; password: string };
+
+/** Through the form, in any language. */
+export async function signInOn(screen: Page | FrameLocator, { email, password }: Login) {
+  const passwordField = screen.locator("input[type=password]");
+  await screen.locator("input[autocomplete=email]").fill(email);
+  await passwordField.fill(password);
+  await passwordField.press("Enter");
+  await expect(passwordField).toBeHidden();
 }
 
 /** One simulated phone: `page` is its screen, and `controls` is the world around it. */
@@ -40,13 +51,8 @@ export class Phone {
     await this.page.goto("about:blank");
   }
 
-  /** Through the form, in any language. */
-  async signIn({ email, password }: { email: string; password: string }) {
-    const passwordField = this.page.locator("input[type=password]");
-    await this.page.locator("input[autocomplete=email]").fill(email);
-    await passwordField.fill(password);
-    await passwordField.press("Enter");
-    await expect(passwordField).toBeHidden();
+  signIn(login: Login) {
+    return signInOn(this.page, login);
   }
 
   setTemperature(tempF: number) {
