@@ -80,6 +80,7 @@ test("today's log reads offline, and an older day says the same from the server"
   await expectTheDay();
 
   await clock.set("2027-03-05T09:00:00.000Z");
+  await expect(page.getByText("No readings yet today")).toBeVisible();
   await page.getByLabel("Date", { exact: true }).fill(EVENTFUL_DATE);
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await phone.setAirplaneMode(false);

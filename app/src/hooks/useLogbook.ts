@@ -1,7 +1,8 @@
 import type { Logbook } from "@holdline/core";
+import { useFocusEffect } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { useServices } from "#contexts/ServicesProvider.tsx";
 import { isKeptOnPhone, localLogbook, type DayFilter } from "#services/reports/localLogbook.ts";
-import { useApi } from "./useApi.ts";
 import { useRestaurantId } from "./useAuth.ts";
 import { useEntries, useSessions, useSetup } from "./useLog.ts";
 import { useNow } from "./useNow.ts";
@@ -17,7 +18,7 @@ export type DayLogbook = {
 
 /** A recent day from the phone's own log, which needs no connection; an older one from the server. */
 export function useLogbook(filter: DayFilter): DayLogbook {
-  const api = useApi();
+  const { api, sync } = useServices();
   const id = useRestaurantId();
   const onPhone = isKeptOnPhone(filter.date, useToday());
   const own = localLogbook(
@@ -33,6 +34,7 @@ export function useLogbook(filter: DayFilter): DayLogbook {
     getNextPageParam: ({ next }) => next,
     enabled: !onPhone,
   });
+  useFocusEffect(sync.pullSoon);
   if (onPhone) return { data: own, error: null, refetch };
 
   const latest = data?.pages.at(-1);

@@ -2,15 +2,16 @@ import { findArea } from "@holdline/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryView, Screen } from "#components/index.ts";
-import { useMay } from "#hooks/useAuth.ts";
+import { Button, QueryView, Screen } from "#components/index.ts";
+import { useApprove } from "#hooks/useApprove.ts";
+import { useAuth, useMay } from "#hooks/useAuth.ts";
 import { useSetup } from "#hooks/useLog.ts";
 import { useRefreshRecords } from "#hooks/useRecords.ts";
 import { CorrectiveChain } from "./components/CorrectiveChain.tsx";
-import { ManagerActions } from "./components/ManagerActions.tsx";
 import { ReadingFacts } from "./components/ReadingFacts.tsx";
 import { ReadingHero } from "./components/ReadingHero.tsx";
 import { ReadingNotices } from "./components/ReadingNotices.tsx";
+import { VoidButton } from "./components/VoidButton.tsx";
 import { useReading } from "./hooks/useReading.ts";
 
 export type ReadingParams = { readingId: string };
@@ -20,8 +21,10 @@ export function ReadingScreen({ route }: StaticScreenProps<ReadingParams>): Reac
   const { readingId } = route.params;
   const setup = useSetup();
   const query = useReading(readingId);
-  const mayManage = useMay("manage");
+  const approve = useApprove(readingId);
   const { data } = query;
+  const mayManage = useMay("manage") && data?.syncState === "synced";
+  const isOwn = useAuth().person?.id === data?.authorId;
 
   return (
     <Screen
@@ -29,12 +32,7 @@ export function ReadingScreen({ route }: StaticScreenProps<ReadingParams>): Reac
       title={data?.productName ?? t("reading.title")}
       subtitle={data && findArea(setup, data.areaId)?.name}
       onRefresh={useRefreshRecords()}
-      footer={
-        mayManage &&
-        data &&
-        !data.voided &&
-        data.syncState === "synced" && <ManagerActions reading={data} />
-      }
+      footer={mayManage && data.awaitsApproval && !isOwn && <Button {...approve} />}
     >
       <QueryView query={query}>
         {(reading) => (
@@ -43,6 +41,7 @@ export function ReadingScreen({ route }: StaticScreenProps<ReadingParams>): Reac
             <ReadingNotices reading={reading} />
             <ReadingFacts reading={reading} />
             <CorrectiveChain reading={reading} />
+            {mayManage && !reading.voided && <VoidButton id={reading.id} />}
           </>
         )}
       </QueryView>
