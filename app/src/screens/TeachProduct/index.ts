@@ -1,3 +1,2 @@
-export { TeachProductScreen } from "./TeachProductScreen.tsx";
-
-export type TeachProductParams = { productId: string };
+export { FamiliarityBadge } from "./components/FamiliarityBadge.tsx";
+export { TeachProductScreen, type TeachProductParams } from "./TeachProductScreen.tsx";

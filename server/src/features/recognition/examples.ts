@@ -1,6 +1,7 @@
 import { deserialize, serialize } from "node:v8";
 import type { Instant } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
+import type { DatedLook } from "./matching/appearance.ts";
 import { MODEL_ID } from "./model/files.ts";
 import type { Look } from "./model/look.ts";
 
@@ -15,7 +16,7 @@ export type Example = {
   photoKey: string;
   at: Instant;
 };
-export type LearnedExample = Look & Pick<Example, "id" | "photoKey">;
+export type LearnedExample = DatedLook & Pick<Example, "id" | "photoKey"> & { marked: boolean };
 
 const COLUMNS = "id, restaurant_id, product_id, area_id, photo_key, at";
 
@@ -60,8 +61,10 @@ export async function exampleDigests(sql: Sql, productIds: string[]): Promise<Ma
 }
 
 export async function learnedExamples(sql: Sql, productId: string): Promise<LearnedExample[]> {
-  const rows = await sql.rows<{ id: string; photoKey: string; look: Buffer }>(
-    `select id, photo_key, look from examples
+  const rows = await sql.rows<Omit<LearnedExample, keyof Look> & { look: Buffer }>(
+    `select id, photo_key, extract(epoch from at) * 1000 as taken_ms, look,
+       exists (select from photos_to_check where reading_id = id) as marked
+     from examples
      where product_id = $1 and model = $2 order by at desc, id`,
     [productId, MODEL_ID],
   );

@@ -162,6 +162,14 @@ describe("learning", () => {
     expect(await kitchen.offered(photo("broccoli"))).toBe("Broccoli");
   });
 
+  test("a slip on a product's very first reading doesn't spoil it", async () => {
+    const kitchen = await kitchenSelling("Tomatoes", "Broccoli");
+    await kitchen.logAs("Tomatoes", photo("broccoli", 1));
+
+    expect(await kitchen.learned("Tomatoes")).toMatchObject({ familiarity: "name_only" });
+    expect(await kitchen.offered(photo("broccoli"))).toBe("Broccoli");
+  });
+
   test("only the restaurant's managers teach and remove, and its crew see the thumbnail", async () => {
     const kitchen = await kitchenSelling("Tacos");
     const crew = await addMember(kitchen, "crew");

@@ -3,20 +3,23 @@ import type { Look } from "../model/look.ts";
 import type { Candidate } from "./cues.ts";
 import { rank } from "./rank.ts";
 
-const PLAINLY_NOT_IT = 0.002;
-const PLAINLY_NO_FOOD = 0.1;
+/** The chances under which a photo plainly isn't food, or plainly isn't the product. */
+const PLAINLY_NOT = { food: 0.1, product: 0.002, productByName: 0.01 };
 
 export type PhotoVerdict = "plausible" | "other_food" | "no_food";
 
 /** Judges a reading's photo against the product that it was logged as, which is one of `area`. */
 export function checkPhoto(look: Look, logged: Candidate, area: Candidate[]): PhotoVerdict {
-  const { appearance } = logged;
-  if (look.foodChance < PLAINLY_NO_FOOD * (appearance?.usualFoodChance ?? 1)) return "no_food";
+  const { name, appearance } = logged;
+  if (look.foodChance < PLAINLY_NOT.food * (appearance?.usualFoodChance ?? 1)) return "no_food";
 
+  // A dim or distant photo is unlike every example, but still fits the name.
+  const [byName] = rank(look, [{ name, appearance: null }]);
   const ranking = rank(look, area);
-  const ruledOut = ranking.some(
-    ({ product, confidence }) => product === logged && confidence < PLAINLY_NOT_IT,
-  );
+  const own = ranking.find(({ product }) => product === logged);
+  const ruledOut =
+    own!.confidence < PLAINLY_NOT.product && byName!.confidence < PLAINLY_NOT.productByName;
+
   // A poor fit alone may only mean that a new product has an odd name.
   const wellKnown = (appearance?.profiles.length ?? 0) >= WELL_KNOWN_EXAMPLES;
   const showsAnother = ranking.some(({ confidence }) => confidence >= MIN_CONFIDENCE);

@@ -7,8 +7,8 @@ import { distance, type Appearance } from "./appearance.ts";
 const FAIR_NAME_FIT = 0.075;
 /** Only this many of the nearest products share a photo, so a long list costs no more. */
 const RIVALS = 12;
-/** Ridge penalties: one for every prototype, and one that shrinks as its examples grow. */
-const RIDGE = { always: 0.02, perExample: 0.2 };
+/** Ridge penalties: one for every prototype, and one that shrinks as its views add up. */
+const RIDGE = { always: 0.02, perView: 0.2 };
 
 export type Candidate = { name: Vector; appearance: Appearance | null };
 
@@ -20,7 +20,7 @@ export type Cues = {
   share: number;
   /** The log of the distance to its nearest example, over the usual one. */
   strangeness: number;
-  /** From a half at one example towards 1. The more there are, the more `share` is expected. */
+  /** From a half at one view towards 1. The more there are, the more `share` is expected. */
   experience: number;
 };
 
@@ -34,7 +34,7 @@ export function cuesOf(look: Look, candidates: Candidate[]): Cues[] {
     const nameFit = dot(look.embedding, name);
     if (!appearance) return { nameFit, share: 0, strangeness: 0, experience: 0 };
 
-    const { profiles, meanEmbedding, usualGap } = appearance;
+    const { profiles, views, meanEmbedding, usualGap } = appearance;
     // A name like "Combo 3" fits none of its own examples, and isn't held against the product.
     const handicap = Math.max(0, FAIR_NAME_FIT - dot(meanEmbedding, name));
     const gap = Math.min(...profiles.map((profile) => distance(look.profile, profile)));
@@ -42,7 +42,7 @@ export function cuesOf(look: Look, candidates: Candidate[]): Cues[] {
       nameFit: nameFit + handicap,
       share: shares.get(appearance) ?? 0,
       strangeness: Math.log(gap / usualGap),
-      experience: profiles.length / (profiles.length + 1),
+      experience: views / (views + 1),
     };
   });
 }
@@ -57,9 +57,7 @@ function sharesOf({ embedding }: Look, appearances: Appearance[]): Map<Appearanc
 
   const prototypes = rivals.map(({ appearance }) => appearance.prototype);
   const overlaps = new Matrix(prototypes.map((one) => prototypes.map((other) => dot(one, other))));
-  const penalties = rivals.map(
-    ({ appearance }) => RIDGE.always + RIDGE.perExample / appearance.profiles.length,
-  );
+  const penalties = rivals.map(({ appearance }) => RIDGE.always + RIDGE.perView / appearance.views);
   const shares = solve(
     overlaps.add(Matrix.diag(penalties)),
     Matrix.columnVector(rivals.map(({ likeness }) => likeness)),

@@ -11,8 +11,8 @@ export type Calibration = {
 
 /** Fitted by `npm run bench -- calibration`; docs/recognition.md says on what. */
 export const CALIBRATION: Calibration = {
-  which: { nameFit: 84, share: 8.5, strangeness: -3.4, experience: -3.9 },
-  whether: { nameFit: 92, share: 6.1, strangeness: -2.2, experience: -3.1, bias: -6.3 },
+  which: { nameFit: 85.2, share: 11.6, strangeness: -3.8, experience: -6.5 },
+  whether: { nameFit: 105.9, share: 7.3, strangeness: -3.4, experience: -3.2, bias: -8.5 },
 };
 
 export type Ranked<Product> = { product: Product; confidence: number };

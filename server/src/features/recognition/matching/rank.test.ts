@@ -1,0 +1,63 @@
+import { MIN_CONFIDENCE, MINUTE_MS } from "@holdline/core";
+import { expect, test } from "vitest";
+import { sum, unit } from "../model/vectors.ts";
+import { appearanceOf, credible } from "./appearance.ts";
+import { checkPhoto } from "./checkPhoto.ts";
+import { rank } from "./rank.ts";
+
+// A made-up space: one axis for the pan that is in every photo, one a food, and one a view.
+const [PAN, FOODS, VIEWS, SIZE] = [0, 1, 50, 100];
+
+function vector(parts) {
+  return unit(Float32Array.from({ length: SIZE }, (_, axis) => parts[axis] ?? 0));
+}
+
+function photoOf(food, view, more = {}) {
+  const embedding = vector({ [PAN]: 1, [FOODS + food]: 0.7, [VIEWS + view]: 0.3 });
+  return { embedding, profile: embedding, foodChance: 1, takenMs: view * 60 * MINUTE_MS, ...more };
+}
+
+const photosOf = (food, count, more) =>
+  Array.from({ length: count }, (_, view) => photoOf(food, view + 1, more));
+const knownBy = (examples) => ({
+  name: vector({ [SIZE - 1]: 1 }),
+  appearance: appearanceOf(credible(examples)),
+});
+
+test.for([1, 2, 40])(
+  "among %i products, a known food is offered and a stranger in the same pan is not",
+  (count) => {
+    const area = Array.from({ length: count }, (_, food) => knownBy(photosOf(food, 6)));
+    const ranking = rank(photoOf(count - 1, 0), area);
+
+    expect(ranking[0].product).toBe(area.at(-1));
+    expect(ranking[0].confidence).toBeGreaterThan(MIN_CONFIDENCE);
+    expect(sum(ranking.map(({ confidence }) => confidence))).toBeLessThanOrEqual(1);
+    expect(rank(photoOf(45, 0), area)[0].confidence).toBeLessThan(0.05);
+  },
+);
+
+test("one example in ten that differs is ignored, but a second way of serving is not", () => {
+  const usual = photosOf(0, 9);
+
+  expect(new Set(credible([photoOf(1, 0), ...usual]))).toEqual(new Set(usual));
+  expect(credible([...photosOf(1, 4), ...usual])).toHaveLength(13);
+});
+
+test("five quick shots of one pan count as one view", () => {
+  const burst = appearanceOf(photosOf(0, 5, { takenMs: 0 }));
+
+  expect(burst.views).toBeCloseTo(1);
+  expect(burst.usualGap).toBe(appearanceOf(photosOf(0, 1)).usualGap);
+  expect(appearanceOf(photosOf(0, 5)).views).toBe(5);
+});
+
+test("a product that doesn't look like food is recognized once it has been taught", () => {
+  const sealed = { foodChance: 0.02 };
+  const [taught, untaught] = [knownBy(photosOf(0, 5, sealed)), knownBy([])];
+  const tub = photoOf(0, 0, sealed);
+
+  expect(checkPhoto(tub, untaught, [untaught])).toBe("no_food");
+  expect(checkPhoto(tub, taught, [taught])).toBe("plausible");
+  expect(rank(tub, [taught])[0].confidence).toBeGreaterThan(MIN_CONFIDENCE);
+});
