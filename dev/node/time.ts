@@ -22,6 +22,8 @@ export type VirtualTime = Time & {
   clock: MovableClock;
   /** Moves on to the next timer and runs it. With none due by `limitMs`, moves there and gives false. */
   step(limitMs: number): boolean;
+  /** Moves on without running timers, as if the phones slept. */
+  skip(ms: number): void;
   /** Runs the timers on the way. It doesn't wait for real requests, which may therefore time out. */
   advance(ms: number): Promise<void>;
 };
@@ -49,6 +51,7 @@ export function virtualTime(start: Instant): VirtualTime {
     },
     clock: { now: () => toInstant(nowMs), set: (now) => (nowMs = Date.parse(now)) },
     step,
+    skip: (ms) => (nowMs += ms),
     async advance(ms) {
       const limitMs = nowMs + ms;
       do await setImmediate();

@@ -26,6 +26,18 @@ export const logAndQueue = `
     strikes integer not null default 0,
     seen_at text
   ) strict;
-  create index queue_unsent on queue (sequence) where state in ('waiting', 'parked');
-  create index queue_tally on queue (state, kind, seen_at);
+  create index queue_set_aside on queue (sequence) where state in ('refused', 'held');
+
+  -- Every capture reports how much is waiting, and counting rows would slow it as the queue grows.
+  create table queue_counts (state text, kind text, items integer, primary key (state, kind)) strict;
+  create trigger count_added after insert on queue begin
+    insert into queue_counts values (new.state, new.kind, 1) on conflict do update set items = items + 1;
+  end;
+  create trigger count_removed after delete on queue begin
+    update queue_counts set items = items - 1 where state = old.state and kind = old.kind;
+  end;
+  create trigger count_moved after update of state on queue begin
+    update queue_counts set items = items - 1 where state = old.state and kind = old.kind;
+    insert into queue_counts values (new.state, new.kind, 1) on conflict do update set items = items + 1;
+  end;
 `;

@@ -54,18 +54,16 @@ export function queueRepository(sql: SqlConnection): QueueRepository {
         ],
       ),
     unsentAfter: (sequence, limit) =>
-      items(`indexed by queue_unsent where ${UNSENT} and sequence > ? order by sequence limit ?`, [
-        sequence,
-        limit,
-      ]),
+      items(`where ${UNSENT} and sequence > ? order by sequence limit ?`, [sequence, limit]),
     setAside: (limit) => items(`where ${SET_ASIDE} order by sequence desc limit ?`, [limit]),
     async tally() {
       const [row] = await sql.all(
         `select
-           (select count(*) from queue where ${UNSENT}) as waiting,
-           (select count(*) from queue where ${UNSENT} and kind = 'reading') as waitingReadings,
-           (select count(*) from queue where state = 'parked') as parked,
-           (select count(*) from queue where ${SET_ASIDE} and seen_at is null) as setAside`,
+           total(items) filter (where ${UNSENT}) as waiting,
+           total(items) filter (where ${UNSENT} and kind = 'reading') as waitingReadings,
+           total(items) filter (where state = 'parked') as parked,
+           (select count(*) from queue where ${SET_ASIDE} and seen_at is null) as setAside
+         from queue_counts`,
         [],
       );
       return queueTallySchema.parse(row);

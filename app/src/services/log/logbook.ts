@@ -17,6 +17,7 @@ import type { Database, Repositories } from "#db/database.ts";
 import type { AreaDay } from "#db/repositories/entries.ts";
 import type { QueueTally } from "#db/schemas/queueItem.ts";
 import type { AuthState } from "../auth/state.ts";
+import { bestEffort } from "../oneAtATime.ts";
 
 const SEEN_KEPT_MIN = 14 * 24 * 60;
 
@@ -51,6 +52,7 @@ export type LogbookParts = {
 export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbook {
   const store = createStore<LogState>(() => ({ restaurantId: null, setup: null, entries: [] }));
   const mutex = new Mutex();
+  let since = "";
 
   function firstRecentDate({ timezone }: Setup): LocalDate {
     return daysAfter(localDateOf(clock.now(), timezone), -RECENT_DAYS);
@@ -67,7 +69,7 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
   async function read(tables: Repositories, restaurantId: string | null): Promise<LogState> {
     const setup = restaurantId && (await tables.restaurants.setup(restaurantId));
     if (!setup) return { restaurantId, setup: null, entries: [] };
-    const since = firstRecentDate(setup);
+    since = firstRecentDate(setup);
     const days = [await tables.entries.since(restaurantId, since)];
     for (const day of await tables.entries.daysBefore(restaurantId, since))
       days.push(await stillNeeded(tables, day));
@@ -85,6 +87,26 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
     });
   }
 
+  function load(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { restaurantId, memberships, link } = auth.store.getState();
+      const state = await db.use(async (tables) => {
+        onTally(await tables.queue.tally());
+        return read(tables, restaurantId);
+      });
+      if (restaurantId === auth.store.getState().restaurantId) store.setState(state);
+
+      const visible = [...memberships, ...(link ? [link] : [])].map((one) => one.restaurantId);
+      // A full disk mustn't keep the app from opening, and the next load wipes again.
+      await bestEffort(
+        db.transaction(async ({ restaurants, entries }) => {
+          await restaurants.removeAllBut(visible);
+          await entries.removeAllBut(visible);
+        }),
+      );
+    });
+  }
+
   return {
     store,
     commit: (work) =>
@@ -97,20 +119,11 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
         });
         onTally(tally);
         mirror(change);
+        const { setup } = store.getState();
+        if (setup && firstRecentDate(setup) !== since) void bestEffort(load());
         return change;
       }),
-    load: () =>
-      mutex.runExclusive(async () => {
-        const { restaurantId, memberships, link } = auth.store.getState();
-        const visible = [...memberships, ...(link ? [link] : [])].map((one) => one.restaurantId);
-        const state = await db.transaction(async (tables) => {
-          await tables.restaurants.removeAllBut(visible);
-          await tables.entries.removeAllBut(visible);
-          onTally(await tables.queue.tally());
-          return read(tables, restaurantId);
-        });
-        if (restaurantId === auth.store.getState().restaurantId) store.setState(state);
-      }),
+    load,
     prune: () =>
       db.transaction(async (tables) => {
         await tables.queue.removeSeenBefore(minutesAfter(clock.now(), -SEEN_KEPT_MIN));

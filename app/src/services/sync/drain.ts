@@ -1,4 +1,4 @@
-import { photoKeyOf } from "@holdline/core";
+import { photoKeyOf, type Receipt } from "@holdline/core";
 import { AppError, toAppError } from "#api/AppError.ts";
 import type { Database } from "#db/database.ts";
 import type { QueueItem } from "#db/schemas/queueItem.ts";
@@ -9,7 +9,8 @@ import { sendFact } from "./sendFact.ts";
 import { settleReceived, settleRefused } from "./settle.ts";
 import { startUploads, type UploadParts } from "./uploads.ts";
 
-const PHOTOS_AHEAD = 6;
+const PHOTOS_AHEAD = 4;
+const ITEMS_PER_READ = 50;
 export const STRIKES_TO_PARK = 5;
 
 /** The server has heard the fact and said no. Asking again would change nothing. */
@@ -20,44 +21,20 @@ const TURNING_AWAY = [401, 429, 503];
 export type DrainParts = UploadParts & { db: Database; logbook: Logbook };
 export type Pass = { retryParked: boolean; signal: AbortSignal };
 
+type Answer = Receipt | AppError;
+
 function hasStatus(error: unknown, statuses: (number | null)[]): error is AppError {
   return error instanceof AppError && statuses.includes(error.status);
 }
 
 /** One pass over the queue, in order. It rejects with whatever keeps it from going on. */
 export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pass): Promise<void> {
-  const { api, db, logbook, photos, uploaded } = parts;
+  const { api, db, logbook } = parts;
   const upload = startUploads(parts, signal);
   const leftBehind: QueueItem[] = [];
 
-  async function uploadPhotoOf({ fact }: QueueItem): Promise<void> {
-    const key = photoKeyOf(fact);
-    if (key) await upload(key);
-  }
-
-  async function deliver(item: QueueItem): Promise<void> {
-    const answer = await sendFact(api, item.fact, signal).catch((error: unknown) => {
-      if (hasStatus(error, REFUSING)) return error;
-      throw error;
-    });
-    if (answer instanceof AppError) {
-      await logbook.commit((tables) => settleRefused(tables, item, answer.reason));
-      return;
-    }
-    // The file goes first: on a full disk that makes room for the commit, and a replay needs no photo.
-    const key = photoKeyOf(item.fact);
-    if (key) {
-      await bestEffort(photos.remove(key));
-      uploaded.delete(key);
-    }
-    await logbook.commit((tables) => settleReceived(tables, item, answer));
-  }
-
   async function update(item: QueueItem): Promise<void> {
-    await logbook.commit(async ({ queue }) => {
-      await queue.update(item);
-      return {};
-    });
+    await logbook.commit(({ queue }) => queue.update(item).then(() => ({})));
   }
 
   /** Resolves only if the item is now parked, so that the rest may go on without it. */
@@ -70,33 +47,62 @@ export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pas
     if (state === "waiting") throw error;
   }
 
-  /** Whether the item has left the queue. */
-  async function advance(item: QueueItem, ahead: QueueItem[]): Promise<boolean> {
+  /** Null for an item that stays behind. */
+  async function answerTo(item: QueueItem, ahead: QueueItem[]): Promise<Answer | null> {
     if (leftBehind.some((earlier) => dependsOn(item, earlier))) {
       if (item.state !== "parked")
         await update({ ...item, state: "parked", reason: "follows_parked" });
-      return false;
+      return null;
     }
-    if (item.strikes >= STRIKES_TO_PARK && !retryParked) return false;
+    if (item.strikes >= STRIKES_TO_PARK && !retryParked) return null;
 
+    // The fact sets off first, so that it doesn't queue behind the next photo's bytes.
+    const sending = upload(item.fact).then(() => sendFact(api, item.fact, signal));
+    for (const next of ahead) if (next.strikes === 0) void bestEffort(upload(next.fact));
     try {
-      const photo = uploadPhotoOf(item);
-      for (const next of ahead) if (next.strikes === 0) void bestEffort(uploadPhotoOf(next));
-      await photo;
-      await deliver(item);
-      return true;
+      return await sending;
     } catch (error) {
+      if (hasStatus(error, REFUSING)) return error;
       await strike(item, error);
-      return false;
+      return null;
     }
   }
 
-  for (let after = 0; ;) {
-    const [item, ...ahead] = await db.use(({ queue }) =>
-      queue.unsentAfter(after, 1 + PHOTOS_AHEAD),
-    );
-    if (!item) return;
-    if (!(await advance(item, ahead))) leftBehind.push(item);
-    after = item.sequence;
+  // One answer is written down while the next fact travels. A crash in between only causes a replay.
+  let settling = Promise.resolve();
+  try {
+    for await (const [item, ahead] of unsentItems(db)) {
+      const [answer] = await Promise.all([answerTo(item, ahead), settling]);
+      if (answer) void bestEffort((settling = settle(parts, item, answer)));
+      else leftBehind.push(item);
+    }
+  } finally {
+    await settling;
   }
+}
+
+/** Each item with the few after it, those that are added meanwhile included. */
+async function* unsentItems(db: Database): AsyncGenerator<[QueueItem, QueueItem[]]> {
+  const items: QueueItem[] = [];
+  for (let last = 0; ;) {
+    if (items.length <= PHOTOS_AHEAD)
+      items.push(...(await db.use(({ queue }) => queue.unsentAfter(last, ITEMS_PER_READ))));
+    last = items.at(-1)?.sequence ?? last;
+    const item = items.shift();
+    if (!item) return;
+    yield [item, items.slice(0, PHOTOS_AHEAD)];
+  }
+}
+
+async function settle(parts: DrainParts, item: QueueItem, answer: Answer): Promise<void> {
+  const { logbook, photos, uploaded } = parts;
+  const key = photoKeyOf(item.fact);
+  if (key) uploaded.delete(key);
+  if (answer instanceof AppError) {
+    await logbook.commit((tables) => settleRefused(tables, item, answer.reason));
+    return;
+  }
+  // The file goes first: on a full disk that makes room for the commit, and a replay needs no photo.
+  if (key) await bestEffort(photos.remove(key));
+  await logbook.commit((tables) => settleReceived(tables, item, answer));
 }

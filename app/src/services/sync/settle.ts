@@ -1,9 +1,11 @@
-import { opensCorrection, refusalSchema, type Entry, type Receipt } from "@holdline/core";
+import { opensCorrection, refusalSchema, type Receipt } from "@holdline/core";
 import type { Repositories } from "#db/database.ts";
 import type { QueueItem } from "#db/schemas/queueItem.ts";
 import type { Change } from "../log/logbook.ts";
 import { QUEUED_PAIRING } from "../log/recorder.ts";
 import { readingFollowedBy } from "./dependsOn.ts";
+
+const UNKNOWN_THERE = ["unknown_reading", "not_found"];
 
 /** The server has the fact for good. A held one counts for nothing until it comes back in the feed. */
 export async function settleReceived(
@@ -37,12 +39,8 @@ export async function settleRefused(
     const refusal = refusalSchema.safeParse(reason).data ?? "not_permitted";
     return { put: [{ ...entry, refusal }] };
   }
-  // Were its outcome dropped too, nobody could ever close such a correction.
-  const followed = readingFollowedBy(fact);
-  if (followed && isOnlyOnThisPhone(await entries.find(followed))) return {};
-  return { remove: [fact.id] };
-}
-
-function isOnlyOnThisPhone(entry: Entry | undefined): boolean {
-  return entry?.receivedAt === null;
+  // The server never took the failed reading. Were its outcome dropped, nobody could close it here.
+  const followed = await entries.find(readingFollowedBy(fact) ?? "");
+  const closesLocalFailure = followed?.receivedAt === null && UNKNOWN_THERE.includes(reason);
+  return closesLocalFailure ? {} : { remove: [fact.id] };
 }

@@ -127,6 +127,12 @@ export function createSync(parts: SyncParts): Sync {
     keepRefreshing();
   }
 
+  /** A request on a dead link would hold the queue until it timed out, long after the link is back. */
+  function doubtConnection(): void {
+    pass.abort();
+    void bestEffort(pull());
+  }
+
   return {
     store,
     drain,
@@ -153,7 +159,7 @@ export function createSync(parts: SyncParts): Sync {
       if (watchers.length > 0) return;
       stopped = false;
       watchers = [
-        network.onChange((connected) => (connected ? wake() : void bestEffort(pull()))),
+        network.onChange((connected) => (connected ? wake() : doubtConnection())),
         system.onActiveChange((inForeground) => (inForeground ? wake() : refreshTimer.cancel())),
         auth.store.subscribe((state, previous) => {
           if (state.restaurantId !== previous.restaurantId) void bestEffort(pull());

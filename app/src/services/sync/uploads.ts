@@ -1,3 +1,4 @@
+import { photoKeyOf, type Fact } from "@holdline/core";
 import { Semaphore } from "async-mutex";
 import { hasReason } from "#api/AppError.ts";
 import type { Api } from "#api/client.ts";
@@ -16,14 +17,14 @@ export type UploadParts = {
 };
 
 /**
- * Gives one pass over the queue a function that uploads a photo, once however often it is asked.
+ * Gives one pass over the queue a function that uploads a fact's photo, once however often it is asked.
  * It also resolves for a file that is lost or damaged: the fact is sent all the same, so that the
  * server records its refusal where managers can see it.
  */
 export function startUploads(
   { api, photos, uploaded }: UploadParts,
   signal: AbortSignal,
-): (key: string) => Promise<void> {
+): (fact: Fact) => Promise<void> {
   const started = new Map<string, Promise<void>>();
   // On a link too slow for several, they would all time out together, every time.
   const slots = new Semaphore(1);
@@ -42,8 +43,9 @@ export function startUploads(
     widened = true;
   }
 
-  return async (key) => {
-    if (uploaded.has(key)) return;
+  return async (fact) => {
+    const key = photoKeyOf(fact);
+    if (!key || uploaded.has(key)) return;
     if (!started.has(key)) {
       const work = slots.runExclusive(() => upload(key));
       started.set(key, work);

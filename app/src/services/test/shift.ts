@@ -2,12 +2,10 @@ import { captureOn, readyPhone } from "@holdline/dev/node/index.ts";
 import { addPinCrew, givePin, openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { expect, onTestFinished } from "vitest";
 
+export { problem } from "@holdline/dev/simulation/network.ts";
+
 export function eventually(read) {
   return expect.poll(read, { timeout: 30_000, interval: 20 });
-}
-
-export function problem(status, reason, details?) {
-  return Response.json({ reason, message: reason, details }, { status });
 }
 
 /** A restaurant whose 11:00 session is open, and its manager's phone, paired and synced. */
