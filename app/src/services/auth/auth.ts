@@ -6,7 +6,7 @@ import type { Api, Credentials } from "#api/client.ts";
 import { bestEffort, oneAtATime } from "../oneAtATime.ts";
 import { createCredentials } from "./credentials.ts";
 import { checkPin, memberWithPin } from "./pins.ts";
-import { stateOf, type Author, type AuthState } from "./state.ts";
+import { stateOf, withNews, type Author, type AuthState } from "./state.ts";
 import type { Vault } from "./vault.ts";
 
 type Form<Route extends "signUp" | "signIn" | "resetPassword"> = z.input<Endpoints[Route]["body"]>;
@@ -60,7 +60,7 @@ export async function createAuth(parts: AuthParts): Promise<Auth> {
     if (!secrets().signIn) return;
     const account = await api.getAccount();
     await vault.update("signIn", (signIn) =>
-      signIn?.user.id === account.user.id ? { ...signIn, ...account } : signIn,
+      signIn?.user.id === account.user.id ? withNews(secrets(), account) : signIn,
     );
   });
 

@@ -4,6 +4,7 @@ import { jwtDecode } from "jwt-decode";
 import { AppError, hasReason } from "#api/AppError.ts";
 import type { Credentials } from "#api/client.ts";
 import { askServerAboutPin, type PinParts } from "./pins.ts";
+import { withNews } from "./state.ts";
 
 /** `offlinePin` is the PIN of a sign-in that the server hasn't heard of yet. */
 export function createCredentials(parts: PinParts, offlinePin: () => string): Credentials {
@@ -26,7 +27,7 @@ export function createCredentials(parts: PinParts, offlinePin: () => string): Cr
       const replaceWith = (renewed: SignIn | null) =>
         vault.update("signIn", (current) =>
           current?.user.id === userId && current.refreshToken === refreshToken
-            ? renewed && { ...current, ...renewed }
+            ? renewed && withNews(vault.store.getState(), renewed)
             : current,
         );
       try {

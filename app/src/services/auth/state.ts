@@ -1,4 +1,4 @@
-import type { Membership, Role, SignInMethod } from "@holdline/core";
+import type { Membership, Role, SignIn, SignInMethod } from "@holdline/core";
 import type { Secrets } from "./vault.ts";
 
 export type Person = {
@@ -41,6 +41,13 @@ export function stateOf(secrets: Secrets): AuthState {
     role: open?.role ?? null,
     deviceId: device?.id ?? null,
   };
+}
+
+/** The same sign-in with the server's news, which must not close the restaurant that is open. */
+export function withNews(secrets: Secrets, news: Partial<SignIn>): Secrets["signIn"] {
+  const { signIn } = secrets;
+  const chosenRestaurantId = openMembership(secrets)?.restaurantId ?? signIn?.chosenRestaurantId;
+  return signIn && { ...signIn, ...news, chosenRestaurantId };
 }
 
 /** Until someone chooses, a shared device opens its own restaurant. An only restaurant is always open. */

@@ -153,21 +153,18 @@ describe("setting aside", () => {
   });
 
   test("a failed reading that the server never took can still be closed", async () => {
-    const { phone, restaurant, arrivals } = await startShift(server);
-    const [{ id: sessionId }] = await restaurant.sessions("2027-03-02");
-    phone.dials.setState({ airplane: true, clockErrorMs: 24 * 60 * MINUTE_MS });
-    const { id } = await phone.capture("Chicken", { sessionId, tempF: 120 });
-    phone.airplane(false);
+    const { phone, arrivals } = await startShift(server);
+    phone.intercept(/readings$/, () => problem(422, "unknown_product"));
+    const { id } = await phone.capture("Chicken", { tempF: 120 });
     await phone.drained();
-    const outcomes = () => phone.services.log.sessions().flatMap((state) => state.corrections);
-    expect(outcomes()).toMatchObject([
-      { outcome: "open", reading: { refusal: "session_not_open" } },
+    expect(phone.session().corrections).toMatchObject([
+      { outcome: "open", reading: { refusal: "unknown_product" } },
     ]);
 
-    await phone.record({ kind: "discard", sessionId, readingId: id });
+    await phone.record({ kind: "discard", readingId: id });
     await phone.drained();
-    expect(outcomes()).toMatchObject([{ outcome: "discarded" }]);
-    expect(await arrivals()).toEqual([]);
+    expect(phone.session().corrections).toMatchObject([{ outcome: "discarded" }]);
+    expect(await arrivals()).toEqual(["start"]);
   });
 
   test("a refused reading keeps its photo, and stays listed for two weeks once seen", async () => {
