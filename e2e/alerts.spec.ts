@@ -10,6 +10,10 @@ const at = (time: string) => `2027-03-01T${time}:00.000Z`;
 
 test.use({ serverOptions: { now: at("10:45") } });
 
+async function scheduledOn(phone: Phone) {
+  return (await phone.controls.status()).notifications.scheduled;
+}
+
 async function notification(phone: Phone, title: RegExp) {
   const matching = async () =>
     (await phone.shownNotifications()).filter((notice) => title.test(notice.title));
@@ -67,6 +71,7 @@ test("a reminder rings on an offline shared device, and its tap leads through th
   await tablet.launch();
   await tablet.page.getByRole("tab", { name: /Alerts/ }).click();
   await expect(tablet.page.getByText("It rings for every session")).toBeVisible();
+  await expect.poll(() => scheduledOn(tablet)).not.toEqual([]);
 
   await tablet.setAirplaneMode(true);
   await clock.set(at("11:01"));
@@ -110,7 +115,7 @@ test("with notifications off the app says so, and a shift can be ended", async (
   const restaurant = await openRestaurant(server);
   const phone = await openPhone();
   const { page, controls } = phone;
-  const scheduled = async () => (await controls.status()).notifications.scheduled;
+  const scheduled = () => scheduledOn(phone);
   await controls.setNotificationPermission("denied");
   await phone.signIn(await addMember(restaurant, "crew"));
   await expect(page.getByText("Notifications are off")).toBeVisible();

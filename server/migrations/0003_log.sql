@@ -52,7 +52,7 @@ create table facts (
   entry jsonb not null,
   unique (restaurant_id, position)
 );
-create index on facts (restaurant_id, date, area_id);
+create index on facts (restaurant_id, date, area_id, position);
 create index on facts (reading_id) where reading_id is not null;
 create unique index on facts (photo_key, restaurant_id) where photo_key is not null;
 

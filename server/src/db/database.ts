@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import pg from "pg";
 import type { Logger } from "pino";
 
@@ -11,6 +12,7 @@ export type Sql = {
   run(text: string, values?: unknown[]): Promise<number>;
 };
 
+/** Statements that aren't awaited one by one share a round trip, and still run in the order given. */
 export type Transaction = Sql & { afterCommit(effect: () => void): void };
 
 export type Database = Sql & {
@@ -40,9 +42,9 @@ function camelCase(column: string): string {
   return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
-function sqlOver(client: pg.Pool | pg.PoolClient): Sql {
+function sqlOver(client: () => pg.Pool | pg.PoolClient): Sql {
   const query = (text: string, values: unknown[] = []) =>
-    client.query({ name: statementName(text), text, values, rowMode: "array" });
+    client().query({ name: statementName(text), text, values, rowMode: "array" });
 
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const result = await query(text, values);
@@ -66,6 +68,7 @@ export function openDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     types,
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
   });
@@ -79,10 +82,15 @@ export function openDatabase(url: string, log: Logger): Database {
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
     const effects: (() => void)[] = [];
+    // When one of several branches fails, the others mustn't go on outside the transaction.
+    let ended = false;
+    const sql = sqlOver(() => (ended ? assert.fail("The transaction has ended") : client));
     let result: Result;
     try {
-      await client.query("begin");
-      result = await work({ ...sqlOver(client), afterCommit: (effect) => effects.push(effect) });
+      [, result] = await Promise.all([
+        client.query("begin"),
+        work({ ...sql, afterCommit: (effect) => effects.push(effect) }),
+      ]).finally(() => (ended = true));
       await client.query("commit");
     } catch (error) {
       await client.query("rollback").then(() => client.release(), client.release);
@@ -93,7 +101,7 @@ export function openDatabase(url: string, log: Logger): Database {
     return result;
   }
 
-  return { ...sqlOver(pool), pool, transaction, close: () => pool.end() };
+  return { ...sqlOver(() => pool), pool, transaction, close: () => pool.end() };
 }
 
 export function violatesUnique(error: unknown): error is pg.DatabaseError {

@@ -10,8 +10,8 @@ import { violatesUnique, type Transaction } from "#db/database.ts";
 import { setupVersion } from "#db/setupSnapshots.ts";
 import { RESTAURANT_CHANGED } from "#db/signals.ts";
 import type { EntryListener } from "#features/feature.ts";
-import { areaDayLog } from "#features/sessions/queries.ts";
-import { storeState } from "#features/sessions/storedState.ts";
+import { areaDayLog } from "#features/sessions/areaDayLog.ts";
+import { stateToStore, storeState } from "#features/sessions/storedState.ts";
 import { ApiError, found } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
 import type { Caller } from "#http/caller.ts";
@@ -60,10 +60,8 @@ export async function acceptFact(
 /** Judges a held fact that a manager vouches for, as of its first arrival. */
 export function releaseFact(parts: FactParts, delivery: Delivery): Promise<void> {
   return parts.db.transaction(async (tx) => {
-    const place = await locate(tx, delivery.fact);
-    const background = await backgroundOf(tx, delivery.fact, place.session.restaurantId);
-    if (priorJudgement(background)) return;
-    const hearing = { ...delivery, ...place, background, log: await areaDayLog(tx, place.session) };
+    const hearing = await prepareHearing(tx, delivery);
+    if (priorJudgement(hearing.background)) return;
     await record(parts, tx, hearing, await hear(tx, hearing));
   });
 }
@@ -74,10 +72,9 @@ async function receive(
   caller: Caller,
   delivery: Delivery,
 ): Promise<Outcome> {
-  const { fact, arrival } = delivery;
-  const place = await locate(tx, fact);
-  const { restaurantId } = place.session;
-  const background = await backgroundOf(tx, fact, restaurantId);
+  const hearing = await prepareHearing(tx, delivery);
+  const { fact, arrival, session, background } = hearing;
+  const { restaurantId } = session;
   checkSender(fact, caller, restaurantId, background);
 
   if (background.priorDigest !== null) {
@@ -85,7 +82,6 @@ async function receive(
     return priorJudgement(background) ?? { heldSince: found(background.heldSince) };
   }
 
-  const hearing = { ...delivery, ...place, background, log: await areaDayLog(tx, place.session) };
   const judgement = await hear(tx, hearing);
   const followsHeld =
     FOR_WANT_OF_OTHERS.includes(judgement.refusal) && (await holdsWorkOn(tx, restaurantId, fact));
@@ -103,7 +99,16 @@ function priorJudgement({ priorEntry, priorRefusal }: Background): Judgement | n
   return priorEntry && { refusal: null, entry: priorEntry };
 }
 
-type Hearing = Delivery & Place & { background: Background; log: Entry[] };
+type Hearing = Delivery & Place & { background: Background; log: readonly Entry[] };
+
+async function prepareHearing(tx: Transaction, delivery: Delivery): Promise<Hearing> {
+  const place = await locate(tx, delivery.fact);
+  const [background, log] = await Promise.all([
+    backgroundOf(tx, delivery.fact, place.session.restaurantId),
+    areaDayLog(tx, place.session),
+  ]);
+  return { ...delivery, ...place, background, log };
+}
 
 async function hear(tx: Transaction, hearing: Hearing): Promise<Judgement> {
   const { fact, arrival, session, namedSetup, background, log } = hearing;
@@ -134,8 +139,11 @@ async function record(
   if (!entry) return;
 
   const now = parts.clock.now();
-  await appendEntry(tx, entry, digestOf(fact));
-  const state = await storeState(tx, session, setup, [...hearing.log, entry], now);
-  for (const listener of parts.entryListeners) await listener(tx, { entry, state, setup, now });
+  const state = stateToStore(session, setup, [...hearing.log, entry], now);
+  await Promise.all([
+    appendEntry(tx, entry, digestOf(fact)),
+    storeState(tx, session.restaurantId, state),
+    ...parts.entryListeners.map((listener) => listener(tx, { entry, state, setup, now })),
+  ]);
   tx.afterCommit(() => parts.signals.send(RESTAURANT_CHANGED, session.restaurantId));
 }

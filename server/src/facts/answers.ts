@@ -1,5 +1,6 @@
 import { loggedReadings, type LoggedReading, type SessionSummary } from "@holdline/core";
-import { areaDayLog, findSession, summarize, type AreaDay } from "#features/sessions/queries.ts";
+import { areaDayLog, type AreaDay } from "#features/sessions/areaDayLog.ts";
+import { findSession, summarize } from "#features/sessions/queries.ts";
 import { found } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
 

@@ -23,29 +23,35 @@ export type Place = {
 
 /** Finds a fact's session and locks its restaurant, whose facts are then stored one at a time. */
 export async function locate(sql: Sql, fact: SessionFact): Promise<Place> {
-  const restaurant = found(
-    await sql.first<{ id: string; version: number }>(
-      `select id, setup_version as version from restaurants
-       where id = coalesce(
-         (select restaurant_id from sessions
-          where id = coalesce((select session_id from former_sessions where id = $1), $1)),
-         (select restaurant_id from areas where id = $2))
-       for no key update`,
-      [fact.sessionId, fact.kind === "start" ? fact.areaId : null],
-    ),
-  );
+  const [locked, planned] = await Promise.all([
+    lockRestaurantOf(sql, fact),
+    lockSession(sql, fact.sessionId),
+  ]);
+  const restaurant = found(locked);
   const named = fact.setupVersion ?? restaurant.version;
   const setups = {
     latestSetup: await setupVersion(sql, restaurant.id, restaurant.version),
     namedSetup: named > restaurant.version ? null : await setupVersion(sql, restaurant.id, named),
   };
 
-  let session = await lockSession(sql, fact.sessionId);
-  if (!session && fact.kind === "start") {
-    await saveSessions(sql, [sessionStartedBy(fact, setups)]);
-    session = await lockSession(sql, fact.sessionId);
-  }
-  return { session: found(session), ...setups };
+  if (planned || fact.kind !== "start") return { session: found(planned), ...setups };
+  await saveSessions(sql, [sessionStartedBy(fact, setups)]);
+  return { session: found(await lockSession(sql, fact.sessionId)), ...setups };
+}
+
+function lockRestaurantOf(
+  sql: Sql,
+  fact: SessionFact,
+): Promise<{ id: string; version: number } | undefined> {
+  return sql.first(
+    `select id, setup_version as version from restaurants
+     where id = coalesce(
+       (select restaurant_id from sessions
+        where id = coalesce((select session_id from former_sessions where id = $1), $1)),
+       (select restaurant_id from areas where id = $2))
+     for no key update`,
+    [fact.sessionId, fact.kind === "start" ? fact.areaId : null],
+  );
 }
 
 /** Work on a time that has since left the schedule is kept as an extra check. */

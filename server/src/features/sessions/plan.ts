@@ -12,8 +12,8 @@ import {
   type Setup,
 } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
-import { areaDayLog, type AreaDay } from "./queries.ts";
-import { storeState } from "./storedState.ts";
+import { areaDayLog, type AreaDay } from "./areaDayLog.ts";
+import { stateToStore, storeState } from "./storedState.ts";
 
 const PLANS_PER_CLAIM = 250;
 /** How far back the sessions of a server that was switched off are made up for. */
@@ -114,7 +114,7 @@ export async function replanSessions(
     for (const heir of planned.filter(
       ({ areaId, date }) => areaId === day.areaId && date === day.date,
     )) {
-      await storeState(sql, heir, setup, log, now);
+      await storeState(sql, day.restaurantId, stateToStore(heir, setup, log, now));
     }
   }
 }

@@ -1,6 +1,5 @@
 import {
   statusAt,
-  type Entry,
   type Instant,
   type LocalDate,
   type Session,
@@ -71,18 +70,4 @@ export function findSession(sql: Sql, id: string): Promise<SessionRow | undefine
 /** Keeps the sweep from calling a session missed while its submit is being stored. */
 export function lockSession(sql: Sql, id: string): Promise<SessionRow | undefined> {
   return sql.first(`${BY_ANY_ID} for no key update`, [id]);
-}
-
-export type AreaDay = { restaurantId: string; areaId: string; date: LocalDate };
-
-/** All that core needs to derive the state of an area's sessions and corrections on one date. */
-export async function areaDayLog(
-  sql: Sql,
-  { restaurantId, areaId, date }: AreaDay,
-): Promise<Entry[]> {
-  const rows = await sql.rows<{ entry: Entry }>(
-    "select entry from facts where restaurant_id = $1 and date = $2 and area_id = $3",
-    [restaurantId, date, areaId],
-  );
-  return rows.map(({ entry }) => entry);
 }

@@ -10,42 +10,46 @@ import {
 } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
 
+/** Its `heldUpByRetemp` looks ahead to the deadline, when no fact may come to work it out again. */
+export function stateToStore(
+  session: Session,
+  setup: Setup,
+  log: readonly Entry[],
+  now: Instant,
+): SessionState {
+  const state = sessionState(session, setup, log, now);
+  if (state.corrections.length === 0) return state;
+  const atDeadline = sessionState(session, setup, log, laterOf(now, state.deadline ?? now));
+  return { ...state, heldUpByRetemp: atDeadline.heldUpByRetemp };
+}
+
 /** Stores the times that core works out, so that SQL only has to compare them with the clock. */
 export async function storeState(
   sql: Sql,
-  session: Session,
-  setup: Setup,
-  log: Entry[],
-  now: Instant,
-): Promise<SessionState> {
-  const state = sessionState(session, setup, log, now);
-  const atDeadline =
-    state.corrections.length > 0
-      ? sessionState(session, setup, log, laterOf(now, state.deadline ?? now))
-      : state;
-
+  restaurantId: string,
+  state: SessionState,
+): Promise<void> {
   await sql.run(
     `update sessions set deadline = $2, started_at = $3, submitted_at = $4, submitted_by = $5,
        synced_at = $6, on_time_by_device_clock = $7, held_up_by_retemp = $8, items_done = $9,
        items_total = $10, signed_off_at = $11, signed_off_by = $12
      where id = $1`,
     [
-      session.id,
+      state.session.id,
       state.deadline,
       state.startedAt,
       state.submittedAt,
       state.submit?.authorName,
       state.submit?.receivedAt,
       state.onTimeByDeviceClock,
-      atDeadline.heldUpByRetemp,
+      state.heldUpByRetemp,
       state.progress.done,
       state.progress.total,
       state.signOff?.at,
       state.signOff?.authorName,
     ],
   );
-  await storeCorrections(sql, setup.restaurantId, state);
-  return state;
+  await storeCorrections(sql, restaurantId, state);
 }
 
 async function storeCorrections(
