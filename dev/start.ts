@@ -5,6 +5,7 @@ import getPort from "get-port";
 import { DEMO_FOODS } from "./demo/demoFoods.ts";
 import { DEMO_LOGINS, DEMO_TIMEZONE } from "./demo/logins.ts";
 import { seedDemo } from "./demo/seed.ts";
+import { DEMO_INVENTORY } from "./inventory/demoAccount.ts";
 import { servePanel } from "./panel/server.ts";
 import type { DemoSession } from "./panel/session.ts";
 import { NoDatabaseError } from "./server/database.ts";
@@ -33,6 +34,7 @@ function printWelcome(panelUrl: string, apiUrl: string): void {
       `  ${name.padEnd(17)}${email.padEnd(26)}${password.padEnd(15)}${pin ? `PIN ${pin}` : ""}`,
     );
   }
+  console.log(`\n  Inventory account ${DEMO_INVENTORY.accountId}, key ${DEMO_INVENTORY.key}`);
   console.log("\nCtrl+C stops it and erases the demo.");
 }
 

@@ -14,6 +14,7 @@ await build({
     main: "src/main.ts",
     cli: "src/cli/main.ts",
     recognitionWorker: "src/features/recognition/model/recognitionWorker.ts",
+    workbookWorker: "src/features/catalog/guide/workbookWorker.ts",
   },
   outdir: "dist",
   bundle: true,

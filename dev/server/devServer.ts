@@ -5,6 +5,7 @@ import { createServer, type Server, type ServerOptions } from "@holdline/server/
 import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { pino } from "pino";
+import { startInventory, type StandInInventory } from "../inventory/service.ts";
 import { fakePushSender, type FakePushSender } from "../push/sender.ts";
 import { movableClock, type MovableClock } from "./clock.ts";
 import { createScratchDatabase } from "./database.ts";
@@ -23,6 +24,7 @@ export type DevServer = Omit<Server, "close"> & {
   databaseUrl: string;
   clock: MovableClock;
   push: FakePushSender;
+  inventory: StandInInventory;
   /** Settles once the work that has come due is done. */
   setClock(now: Instant): Promise<void>;
   stop(): Promise<void>;
@@ -43,14 +45,25 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     ? { url: options.databaseUrl, drop: null }
     : await createScratchDatabase();
   const push = fakePushSender();
+  const inventory = await startInventory();
+
+  async function release(): Promise<void> {
+    await inventory.stop();
+    await database.drop?.();
+  }
+
   const { close, ...server } = await createServer({
     migrationsFolder: join(import.meta.dirname, "../../server/migrations"),
     jwtSecret: "known to everyone, for development only",
     log: pino({ level: process.env.LOG_LEVEL ?? "warn" }),
     pushSender: push.around,
+    inventoryUrl: inventory.url,
     ...handedIn,
     databaseUrl: database.url,
     clock,
+  }).catch(async (error: unknown) => {
+    await release();
+    throw error;
   });
 
   async function setClock(to: Instant): Promise<void> {
@@ -76,7 +89,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
 
   const http = await listen(app.fetch, "127.0.0.1", port).catch(async (error: unknown) => {
     await close();
-    await database.drop?.();
+    await release();
     throw error;
   });
   if (ticking) server.jobs.start();
@@ -87,10 +100,11 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     databaseUrl: database.url,
     clock,
     push,
+    inventory,
     setClock,
     async stop() {
       await close(http.drain(0));
-      await database.drop?.();
+      await release();
     },
   };
 }

@@ -20,6 +20,7 @@ async function serveUntilStopped(): Promise<void> {
     databaseUrl: settings.DATABASE_URL,
     jwtSecret: settings.JWT_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
+    inventoryUrl: settings.INVENTORY_URL,
     modelFolder: settings.MODEL_FOLDER,
     // The build puts them beside this file.
     migrationsFolder: join(import.meta.dirname, "migrations"),

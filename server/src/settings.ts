@@ -4,6 +4,7 @@ import { DEFAULT_MODEL_FOLDER } from "#features/recognition/model/files.ts";
 
 const DATABASE_HINT = "must be PostgreSQL's address, like postgres://user:password@host/holdline";
 const SECRET_HINT = "must be at least 32 random characters; `openssl rand -base64 48` makes one";
+const INVENTORY_HINT = "must be an https address, or an http one on this machine, with no login";
 const PORT_HINT = "must be a port number";
 
 function isStrong(secret: string): boolean {
@@ -16,6 +17,14 @@ function areRanges(ranges: string[]): boolean {
   } catch {
     return false;
   }
+}
+
+/** Managers' keys are sent there. */
+function isPrivateChannel(address: string): boolean {
+  if (!URL.canParse(address)) return false;
+  const { protocol, hostname, username, password } = new URL(address);
+  const isLocal = ["localhost", "127.0.0.1", "[::1]"].includes(hostname);
+  return !username && !password && (protocol === "https:" || (protocol === "http:" && isLocal));
 }
 
 export const databaseSettings = z.object({
@@ -38,6 +47,7 @@ export const serverSettings = z.object({
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .refine(areRanges, "must list addresses or ranges, like 10.0.0.5, 172.18.0.0/16")
     .optional(),
+  INVENTORY_URL: z.string().refine(isPrivateChannel, INVENTORY_HINT).optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

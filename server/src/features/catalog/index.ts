@@ -1,9 +1,23 @@
+import { MINUTE_MS } from "@holdline/core";
 import type { Feature } from "#features/feature.ts";
 import type { Base } from "#http/base.ts";
+import { createInventoryClient, type InventoryOptions } from "./inventory/client.ts";
+import { createKeySeal } from "./inventory/keySeal.ts";
+import { createLinker } from "./inventory/linker.ts";
+import { inventoryRoutes } from "./inventory/routes.ts";
+import { catalogRoutes } from "./routes.ts";
 
 /** What an entry point may hand in. */
-export type CatalogOptions = object;
+export type CatalogOptions = InventoryOptions;
 
-export async function catalogFeature(_parts: Base & CatalogOptions): Promise<Feature> {
-  return { routes: [] };
+export async function catalogFeature(
+  parts: Base & CatalogOptions & { jwtSecret: string },
+): Promise<Feature> {
+  const client = createInventoryClient(parts);
+  const linker = createLinker(parts, client, createKeySeal(parts.jwtSecret));
+  return {
+    routes: [catalogRoutes(parts), inventoryRoutes(parts, linker)],
+    jobs: [{ name: "refresh catalogs", everyMs: MINUTE_MS, run: linker.refreshDue }],
+    close: async () => client.close(),
+  };
 }
