@@ -1,8 +1,9 @@
 import { openRestaurant, signUp } from "@holdline/dev/server/fixtures.ts";
 import { fillIn, finishSheet, openTab, press, typePin } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH } from "./support/kitchen.ts";
 
-test.use({ serverOptions: { now: "2027-03-01T10:45:00.000Z" } });
+test.use({ serverOptions: { now: BEFORE_LUNCH } });
 
 test("signing in says why it failed, then offers each restaurant with its compliance", async ({
   server,

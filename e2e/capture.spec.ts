@@ -1,7 +1,8 @@
 import { addMember, openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
-import { BEFORE_LUNCH, crewOn, expectOnServer } from "./kitchenSteps.ts";
+import { press } from "./support/gestures.ts";
 import { expect, SERIALS, test } from "./support/index.ts";
+import { BEFORE_LUNCH, crewOn, expectOnServer } from "./support/kitchen.ts";
 
 test.use({ serverOptions: { now: BEFORE_LUNCH, modelFolder: DEFAULT_MODEL_FOLDER } });
 
@@ -14,7 +15,7 @@ test("acceptance 2: a capture at 140 °F is saved with its photo and shows a gre
 }) => {
   const restaurant = await openRestaurant(server, LINE);
   const phone = await openPhone({ paired: true });
-  const { tap, capture, aimAt, card, matches, text, area } = crewOn(phone);
+  const { tap, capture, aimAt, card, list, matches, text, area } = crewOn(phone);
   await phone.signIn(await addMember(restaurant, "crew"));
   await tap("Start session");
 
@@ -43,7 +44,7 @@ test("acceptance 2: a capture at 140 °F is saved with its photo and shows a gre
   await expect(card).toContainText("French fries");
   await aimAt("pizza");
   await phone.controls.pressThermometerButton();
-  await tap("Confirm Pepperoni pizza");
+  await press(list, "Pepperoni pizza");
   await tap("Finish");
   await tap("Submit");
 
@@ -90,52 +91,4 @@ test("matches move nothing as they arrive, and a late answer changes no choice",
   await expectOnServer(restaurant).toMatchObject([{ productName: "French fries", tempF: 151 }]);
   await expect(card).toContainText("French fries");
   await expect(button(/^Confirm/)).toBeHidden();
-});
-
-test("a new account gets as far as a submitted session, which a second device shows", async ({
-  openPhone,
-}) => {
-  const login = { email: "first.day@holdline.test", password: "a test password" };
-  const phone = await openPhone({ timezoneId: "UTC" });
-  const { tap, aimAt, capture, text, area } = crewOn(phone);
-  const fill = (label: string, value: string) =>
-    phone.page.getByLabel(label, { exact: true }).last().fill(value);
-
-  await tap("Create an account");
-  await fill("Your name", "Test Manager");
-  await fill("Email", login.email);
-  await fill("Password", login.password);
-  await tap("Create account");
-  await fill("Restaurant name", "First Day");
-  await tap("Continue");
-  await tap("Confirm and create");
-
-  await tap("Add area");
-  await fill("Area name", "Hot line");
-  await tap("Save");
-  await tap("Add product");
-  await fill("Product name", "Chicken");
-  await tap("Save");
-  await tap("Set schedule");
-  await fill("Time 1", "11:00");
-  await tap("Save");
-  await tap("Done");
-
-  await tap("Pair a thermometer");
-  await tap(/RayTemp Blue/);
-  await expect(text(`Serial number ${SERIALS.blueTherm}`)).toBeVisible();
-  await tap("Back");
-
-  await tap("Start session");
-  await aimAt("poultry-leg");
-  await capture(140);
-  await tap("Confirm Chicken");
-  await tap("Finish");
-  await tap("Submit");
-  await expect(area("Hot line")).toContainText("Done");
-
-  const office = await openPhone();
-  await office.signIn(login);
-  await office.page.getByRole("tab", { name: "Logs" }).click();
-  await expect(crewOn(office).button(/^Chicken.*140\.0\s°F/)).toBeVisible();
 });

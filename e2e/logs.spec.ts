@@ -1,9 +1,11 @@
 import type { Page } from "@playwright/test";
 import { EVENTFUL_DATE, playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
 import { addMember, openKitchen, openRestaurant } from "@holdline/dev/server/fixtures.ts";
+import { openTab, press } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH } from "./support/kitchen.ts";
 
-test.use({ serverOptions: { now: "2027-03-01T10:45:00.000Z", ticking: false } });
+test.use({ serverOptions: { now: BEFORE_LUNCH, ticking: false } });
 
 const rows = (page: Page) => page.getByRole("button", { name: /°F/ });
 
@@ -22,11 +24,11 @@ test("acceptance 10: a franchisee reads the second restaurant's logs and can cha
     name: /Start session|Continue session|Capture|Manual entry|Approve|Void|Review/,
   });
   await phone.signIn(franchisee);
-  await page.getByRole("button", { name: /Downtown/ }).click();
+  await press(page, /Downtown/);
   await expect(page.getByRole("tab", { name: "Logs" })).toBeVisible();
   await expect(controls).toHaveCount(0);
 
-  await page.getByRole("tab", { name: "Logs" }).click();
+  await openTab(page, "Logs");
   await expect(rows(page)).toHaveText([/Chili.*Awaiting approval.*151\.0/]);
   await expect(controls).toHaveCount(0);
 
@@ -59,11 +61,11 @@ test("today's log reads offline, and an older day says the same from the server"
     await expect(page.getByText("Sold out · Morgan Lee")).toBeVisible();
     await expect(page.getByText(/Casey Rivera, 1:05.PM · Synced 1:40.PM/)).toBeVisible();
 
-    await page.getByRole("button", { name: /Gravy.*Corrected/ }).click();
+    await press(page, /Gravy.*Corrected/);
     await expect(page.getByRole("group", { name: "Corrective action" })).toContainText(
       /120\.0.*Stop serving it.*Reheat to 165\.0.*Re-temp · 168\.0/,
     );
-    await page.getByRole("button", { name: "Back" }).click();
+    await press(page, "Back");
 
     await page.getByRole("radio", { name: "Freezer" }).click();
     await expect(rows(page)).toHaveText([/Patties/]);
@@ -71,11 +73,11 @@ test("today's log reads offline, and an older day says the same from the server"
   }
 
   await phone.signIn(day.manager);
-  await page.getByRole("tab", { name: "Logs" }).click();
+  await openTab(page, "Logs");
   await expect(rows(page)).toHaveCount(9);
   await phone.setAirplaneMode(true);
   await phone.launch();
-  await page.getByRole("tab", { name: "Logs" }).click();
+  await openTab(page, "Logs");
   await expect(page.getByText("Readings from other devices may be missing")).toBeVisible();
   await expectTheDay();
 

@@ -1,6 +1,6 @@
 import { addMember, openRestaurant } from "@holdline/dev/server/fixtures.ts";
-import { BEFORE_LUNCH, crewOn, expectOnServer } from "./kitchenSteps.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH, crewOn, expectOnServer } from "./support/kitchen.ts";
 
 test.use({ serverOptions: { now: BEFORE_LUNCH } });
 

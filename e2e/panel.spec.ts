@@ -2,10 +2,11 @@ import { servePanel } from "@holdline/dev/panel/server.ts";
 import { openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { serveWebBuild } from "@holdline/dev/web/serve.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH } from "./support/kitchen.ts";
 import { signInOn } from "./support/Phone.ts";
 
 test.use({
-  serverOptions: { now: "2027-03-01T10:45:00.000Z" },
+  serverOptions: { now: BEFORE_LUNCH },
   viewport: { width: 1440, height: 900 },
 });
 

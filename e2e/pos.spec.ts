@@ -1,14 +1,16 @@
 import { openKitchen } from "@holdline/dev/server/fixtures.ts";
+import { press } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH } from "./support/kitchen.ts";
 
 test.use({
-  serverOptions: { now: "2027-03-01T10:45:00.000Z" },
+  serverOptions: { now: BEFORE_LUNCH },
   viewport: { width: 1024, height: 768 },
 });
 
 async function enter(page, code: string) {
   await page.getByLabel("Display code").fill(code);
-  await page.getByRole("button", { name: "Show the log" }).click();
+  await press(page, "Show the log");
 }
 
 test("acceptance 11: the display code lists today's readings, and a wrong one is an error", async ({

@@ -1,5 +1,6 @@
 import { fillBusyHistory } from "@holdline/dev/records/busyHistory.ts";
 import { playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
+import { openTab, press } from "./support/gestures.ts";
 import { expect, test, type Phone } from "./support/index.ts";
 import { printPdf } from "./support/pdf.ts";
 
@@ -8,7 +9,7 @@ test.use({ serverOptions: { ticking: false } });
 const HIGHLIGHT = "#fbd978";
 
 async function exportedPages(phone: Phone, printer) {
-  await phone.page.getByRole("button", { name: "Export PDF" }).click();
+  await press(phone.page, "Export PDF");
   return printPdf(printer, (await phone.sharedDocument("pdf")).content);
 }
 
@@ -20,7 +21,7 @@ test("acceptance 8: the weekly PDF has today's readings, with manual rows highli
   const day = await playEventfulDay(server);
   const phone = await openPhone();
   await phone.signIn(day.manager);
-  await phone.page.getByRole("tab", { name: "Reports" }).click();
+  await openTab(phone.page, "Reports");
   await expect(phone.page.getByRole("img", { name: "Monday, March 1: 50%" })).toBeVisible();
   await day.log({ tempF: -7.5 });
 
@@ -45,8 +46,8 @@ test("a past week of 1,512 readings exports whole, with headings on every page",
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(manager);
-  await page.getByRole("tab", { name: "Reports" }).click();
-  await page.getByRole("button", { name: "Week before" }).click();
+  await openTab(page, "Reports");
+  await press(page, "Week before");
   await expect(page.getByRole("img", { name: "Monday, February 22: 100%" })).toBeVisible();
 
   const texts = (await exportedPages(phone, printer)).map(({ text }) => text);
@@ -55,6 +56,6 @@ test("a past week of 1,512 readings exports whole, with headings on every page",
     texts.filter((text) => !/February 2\d, 2027.*Time Product Temp\. Limit/.test(text)),
   ).toEqual([]);
 
-  await page.getByRole("button", { name: "CSV" }).click();
+  await press(page, "CSV");
   expect((await phone.sharedDocument("csv")).content.match(/^2027-02-2\d,/gm)).toHaveLength(1512);
 });

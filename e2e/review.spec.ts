@@ -1,4 +1,5 @@
 import { playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
+import { buttonIn, press } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
 
 test.use({ serverOptions: { ticking: false } });
@@ -20,16 +21,15 @@ test("a manager approves, accepts held work, voids, and signs off the day", asyn
 
   const phone = await openPhone({ viewport: { width: 390, height: 1800 } });
   const { page } = phone;
-  const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
   await phone.signIn(day.manager);
-  await button(/Waiting for your review.*1 reading to approve · 1 held entry/).click();
+  await press(page, /Waiting for your review.*1 reading to approve · 1 held entry/);
 
-  await button("Approve").click();
+  await press(page, "Approve");
   await expect(page.getByText("Nothing to approve")).toBeVisible();
 
   await page.getByRole("radio", { name: "Set aside" }).click();
   await expect(page.getByRole("heading", { name: "Rejected lately" })).toBeVisible();
-  await button("Accept 1 entry").click();
+  await press(page, "Accept 1 entry");
   await expect(page.getByRole("heading", { name: "Held for you" })).toBeHidden();
 
   await page.getByRole("radio", { name: "Sign-off" }).click();
@@ -42,20 +42,20 @@ test("a manager approves, accepts held work, voids, and signs off the day", asyn
     /Freezer/,
   ]);
 
-  await button(/Fries.*Approved/).click();
-  await button("Void reading").click();
+  await press(page, /Fries.*Approved/);
+  await press(page, "Void reading");
   const sheet = page.getByRole("dialog");
-  await sheet.getByRole("button", { name: "Void reading" }).click();
+  await press(sheet, "Void reading");
   await expect(sheet.getByText("Fill this in.")).toBeVisible();
   await sheet.getByLabel("Reason").fill("Wrong pan");
-  await sheet.getByRole("button", { name: "Void reading" }).click();
+  await press(sheet, "Void reading");
   await expect(page.getByText(/Voided by Morgan Lee/)).toBeVisible();
-  await button("Back").click();
+  await press(page, "Back");
 
-  await button("Sign off").first().click();
-  await button("Sign off the day (3 sessions)").click();
+  await buttonIn(page, "Sign off").first().click();
+  await press(page, "Sign off the day (3 sessions)");
   await expect(sheet.getByText("2 sessions have exceptions")).toBeVisible();
-  await sheet.getByRole("button", { name: "Sign off" }).click();
+  await press(sheet, "Sign off");
   await expect(page.getByText(/Signed off by Morgan Lee/)).toHaveCount(4);
 
   const { readings, sessions } = await logged();

@@ -1,44 +1,9 @@
 import { openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { fillIn, finishSheet, openTab, press } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH } from "./support/kitchen.ts";
 
-// A Monday, at 10:45 in Chicago.
-test.use({ serverOptions: { now: "2027-03-01T16:45:00.000Z" } });
-
-test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00 session", async ({
-  openPhone,
-}) => {
-  const { page } = await openPhone({ timezoneId: "America/Chicago" });
-  await press(page, "Create an account");
-  await fillIn(page, {
-    "Your name": "Test Manager",
-    Email: "new@holdline.test",
-    Password: "a test password",
-  });
-  await press(page, "Create account");
-
-  await fillIn(page, { "Restaurant name": "Test Kitchen" });
-  await press(page, "Continue");
-  await expect(page.getByRole("dialog")).toContainText("135.0 °F or above");
-  await press(page, "Confirm and create");
-
-  await expect(page.getByText("No areas yet")).toBeVisible();
-  await press(page, "Add area");
-  await fillIn(page, { "Area name": "Hot line" });
-  await finishSheet(page);
-  await press(page, "Add product");
-  await fillIn(page, { "Product name": "Chicken", Minimum: "135" });
-  await finishSheet(page);
-  await press(page, "Set schedule");
-  await fillIn(page, { "Time 1": "11:00" });
-  await finishSheet(page);
-  await press(page, "Done");
-
-  const sessions = page
-    .getByRole("group", { name: "Hot line" })
-    .getByRole("button", { name: /\d:\d\d/ });
-  await expect(sessions).toHaveText([/11:00\sAM.*Due/]);
-});
+test.use({ serverOptions: { now: BEFORE_LUNCH } });
 
 test("acceptance 9: a Spanish phone speaks Spanish, in the restaurant's unit", async ({
   server,

@@ -5,8 +5,9 @@ import {
   openKitchen,
   openRestaurant,
 } from "@holdline/dev/server/fixtures.ts";
-import { BEFORE_LUNCH, crewOn, expectOnServer } from "./kitchenSteps.ts";
+import { openTab, typePin } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
+import { BEFORE_LUNCH, crewOn, expectOnServer } from "./support/kitchen.ts";
 
 test.use({ serverOptions: { now: BEFORE_LUNCH } });
 
@@ -173,26 +174,23 @@ test("crew take a sold-out product off the line with a manager's PIN, offline", 
   const phone = await openPhone({ paired: true });
   const { page } = phone;
   const { tap, temp, text } = crewOn(phone);
-  async function enterPin(pin: string) {
-    for (const digit of pin) await tap(digit);
-  }
   await phone.signIn(restaurant.manager);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await tap(/^Devices/);
   await tap("Link this device");
   await tap("Link");
   await expect(page.getByRole("button", { name: "Link", exact: true })).toBeHidden();
   await phone.setAirplaneMode(true);
   await phone.launch();
-  await enterPin(crew.pin);
+  await typePin(page, crew.pin);
 
   await tap("Start session");
   await tap("Not here?");
   await page.getByRole("radio", { name: "Sold out" }).click();
   await tap("Continue with a manager’s PIN");
-  await enterPin(crew.pin);
+  await typePin(page, crew.pin);
   await expect(page.getByRole("alert")).toContainText("manager");
-  await enterPin(managerPin);
+  await typePin(page, managerPin);
   await expect(text("0 of 1 done")).toBeVisible();
 
   await temp("Fries", 150);

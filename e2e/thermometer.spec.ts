@@ -1,4 +1,5 @@
 import { openRestaurant } from "@holdline/dev/server/fixtures.ts";
+import { openTab, press } from "./support/gestures.ts";
 import { expect, SERIALS, test } from "./support/index.ts";
 
 async function openThermometerScreen(server, phone) {
@@ -9,8 +10,8 @@ async function openThermometerScreen(server, phone) {
 }
 
 async function goToThermometer(page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await page.getByRole("button", { name: /^Thermometer/ }).click();
+  await openTab(page, "Settings");
+  await press(page, /^Thermometer/);
 }
 
 test("either kind of thermometer pairs, and stays paired until it is unpaired", async ({
@@ -20,12 +21,12 @@ test("either kind of thermometer pairs, and stays paired until it is unpaired", 
   const phone = await openThermometerScreen(server, await openPhone());
   const { page } = phone;
 
-  await page.getByRole("button", { name: /RayTemp Blue Strong signal Battery 82%/ }).click();
+  await press(page, /RayTemp Blue Strong signal Battery 82%/);
   await expect(page.getByText(`Serial number ${SERIALS.blueTherm}`)).toBeVisible();
   await phone.setTemperature(-4.5);
   await expect(page.getByText("−4.5 °F").last()).toBeVisible();
 
-  await page.getByRole("button", { name: /Health Thermometer.*Fair signal/ }).click();
+  await press(page, /Health Thermometer.*Fair signal/);
   await expect(page.getByText(`Serial number ${SERIALS.health}`)).toBeVisible();
 
   await phone.launch();
@@ -33,8 +34,8 @@ test("either kind of thermometer pairs, and stays paired until it is unpaired", 
   await expect(page.getByText(`Serial number ${SERIALS.health}`)).toBeVisible();
   await expect(page.getByText("−4.5 °F").last()).toBeVisible();
 
-  await page.getByRole("button", { name: "Unpair" }).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Unpair" }).click();
+  await press(page, "Unpair");
+  await press(page.getByRole("dialog"), "Unpair");
   await expect(
     page.getByRole("group", { name: "Nearby thermometers" }).getByRole("button"),
   ).toHaveCount(2);
@@ -56,7 +57,7 @@ test("the screen explains a low battery, a faulty sensor and denied Bluetooth", 
   await controls.setThermometer({ fault: "none" });
   await controls.setBluetooth("denied");
   await expect(page.getByText("Bluetooth access is off").last()).toBeVisible();
-  await page.getByRole("button", { name: "Open Settings" }).click();
+  await press(page, "Open Settings");
   expect((await controls.status()).settingsOpened).toBe(1);
 
   await controls.setBluetooth("on");

@@ -23,6 +23,8 @@ export async function servePanel({ port, session, reset }: PanelParts): Promise<
     bundle: true,
     format: "esm",
     jsx: "automatic",
+    // React's development build prints each prop for its profiler, which a phone's remote controls can't survive.
+    define: { "process.env.NODE_ENV": '"production"' },
     outdir: OUTPUT,
   });
 

@@ -1,8 +1,12 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
 /** A string must be the button's whole name. A row's name goes on with its caption, so use /^Title/. */
+export function buttonIn(within: Page | Locator, name: string | RegExp) {
+  return within.getByRole("button", { name, exact: true });
+}
+
 export function press(within: Page | Locator, name: string | RegExp) {
-  return within.getByRole("button", { name, exact: true }).click();
+  return buttonIn(within, name).click();
 }
 
 export async function fillIn(within: Page | Locator, fields: Record<string, string>) {

@@ -1,10 +1,11 @@
-import { problems } from "@holdline/core";
+import { holdReasonSchema, problems, refusalSchema } from "@holdline/core";
 import { expect, test } from "vitest";
 import { errorText, reasonTemplate } from "./errorText.ts";
 import { RESOURCES } from "./index.ts";
 
 test("every reason that the server can give has a translation", () => {
-  expect(Object.keys(problems).filter((reason) => !reasonTemplate(reason, "en"))).toEqual([]);
+  const reasons = [...Object.keys(problems), ...refusalSchema.options, ...holdReasonSchema.options];
+  expect(reasons.filter((reason) => !reasonTemplate(reason, "en"))).toEqual([]);
 });
 
 test("no two namespaces translate the same reason", () => {

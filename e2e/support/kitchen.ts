@@ -1,20 +1,21 @@
 import type { PictureId } from "@holdline/dev/demo/demoFoods.ts";
 import { foodPicture } from "@holdline/dev/demo/foodPictures.ts";
 import type { Restaurant } from "@holdline/dev/server/fixtures.ts";
-import { expect, type Phone } from "./support/index.ts";
+import { buttonIn, press } from "./gestures.ts";
+import { expect, type Phone } from "./index.ts";
 
 export const BEFORE_LUNCH = "2027-03-01T10:45:00.000Z";
 
 /** What crew see and do on the kitchen's screens, in English. */
 export function crewOn(phone: Phone) {
   const { page } = phone;
-  const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  const button = (name: string | RegExp) => buttonIn(page, name);
   const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true });
   const list = page.getByRole("group", { name: "Products" });
 
   async function capture(tempF: number) {
     await phone.setTemperature(tempF);
-    await button("Capture").click();
+    await press(page, "Capture");
   }
 
   return {
@@ -25,7 +26,7 @@ export function crewOn(phone: Phone) {
     matches: page.getByRole("group", { name: "Matches" }),
     card: page.getByRole("status", { name: "Result" }),
     area: (name: string) => page.getByRole("group", { name, exact: true }),
-    tap: (name: string | RegExp) => button(name).click(),
+    tap: (name: string | RegExp) => press(page, name),
     aimAt: (food: PictureId) => phone.pointCameraAt(Buffer.from(foodPicture(food))),
     /** Captures, and picks from the list without waiting for recognition. */
     async temp(product: string, tempF: number) {
