@@ -13,6 +13,7 @@ import type { Theme } from "#constants/theme.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
+import { NoticeTaps } from "#screens/Alerts/index.ts";
 import { CallBackScreen } from "#screens/CallBack/index.ts";
 import { CatalogScreen } from "#screens/Catalog/index.ts";
 import { CorrectionScreen } from "#screens/Correction/index.ts";
@@ -32,6 +33,7 @@ import { SignUpScreen } from "#screens/SignUp/index.ts";
 import { SummaryScreen } from "#screens/Summary/index.ts";
 import { SupportScreen } from "#screens/Support/index.ts";
 import { SupportInboxScreen } from "#screens/SupportInbox/index.ts";
+import { SupportSettingsScreen } from "#screens/SupportSettings/index.ts";
 import { SyncQueueScreen } from "#screens/SyncQueue/index.ts";
 import { TeachProductScreen } from "#screens/TeachProduct/index.ts";
 import { TeamScreen } from "#screens/Team/index.ts";
@@ -96,6 +98,7 @@ export function RootStack(): ReactNode {
             <>
               <Root.Screen name="SupportInbox" component={SupportInboxScreen} />
               <Root.Screen name="Support" component={SupportScreen} />
+              <Root.Screen name="SupportSettings" component={SupportSettingsScreen} />
             </>
           ))
           .with("noRestaurant", () => anyMember)
@@ -134,6 +137,8 @@ export function RootStack(): ReactNode {
           ))
           .exhaustive()}
       </Root.Navigator>
+      {/* In a restaurant, the tabs follow them. */}
+      {stage !== "restaurant" && <NoticeTaps />}
     </NavigationContainer>
   );
 }

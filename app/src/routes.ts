@@ -27,6 +27,7 @@ import type { SignUpParams } from "#screens/SignUp/index.ts";
 import type { SummaryParams } from "#screens/Summary/index.ts";
 import type { SupportParams } from "#screens/Support/index.ts";
 import type { SupportInboxParams } from "#screens/SupportInbox/index.ts";
+import type { SupportSettingsParams } from "#screens/SupportSettings/index.ts";
 import type { SyncQueueParams } from "#screens/SyncQueue/index.ts";
 import type { TeachProductParams } from "#screens/TeachProduct/index.ts";
 import type { TeamParams } from "#screens/Team/index.ts";
@@ -62,6 +63,7 @@ export type RootParams = {
   Summary: SummaryParams;
   Support: SupportParams;
   SupportInbox: SupportInboxParams;
+  SupportSettings: SupportSettingsParams;
   SyncQueue: SyncQueueParams;
   TeachProduct: TeachProductParams;
   Team: TeamParams;

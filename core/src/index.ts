@@ -6,6 +6,7 @@ export * from "./facts/fact.ts";
 export * from "./facts/judge.ts";
 export * from "./facts/readingChecks.ts";
 export * from "./facts/refusals.ts";
+export * from "./phoneNumber.ts";
 export * from "./pin.ts";
 export * from "./primitives.ts";
 export * from "./roles.ts";

@@ -3,7 +3,7 @@ import { workSession, type DemoKitchen, type Incident } from "./workSession.ts";
 
 /** What happened, by how many sessions ago. The rest went well. */
 export type Story = Partial<Record<number, Incident | "missed" | "late">>;
-export type Scene = { at: Instant; play(): Promise<void> };
+export type Scene = { at: Instant; play(): Promise<unknown> };
 
 const UNSIGNED_SESSIONS = 6;
 

@@ -12,6 +12,7 @@ import {
   addMember,
   addPinCrew,
   givePin,
+  hireSupport,
   linkDevice,
   openRestaurant,
   signUp,
@@ -22,6 +23,7 @@ import { DEMO_FOODS } from "./demoFoods.ts";
 import { demoCamera } from "./demoPhotos.ts";
 import { scenesOf } from "./history.ts";
 import { DEMO_PEOPLE, DEMO_TIMEZONE } from "./logins.ts";
+import { supportScenes } from "./supportDesk.ts";
 import type { DemoKitchen } from "./workSession.ts";
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -58,8 +60,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
   const nightManager = await signUp(server, DEMO_PEOPLE.nightManager);
   const grill = await signUp(server, DEMO_PEOPLE.grill);
   const franchisee = await signUp(server, DEMO_PEOPLE.franchisee);
-  const support = await signUp(server, DEMO_PEOPLE.support);
-  await server.db.run("update users set support_staff = true where id = $1", [support.id]);
+  const support = await hireSupport(server, DEMO_PEOPLE.support);
 
   async function open(plan: RestaurantPlan): Promise<DemoKitchen> {
     const restaurant = await openRestaurant(server, { timezone: DEMO_TIMEZONE, ...plan });
@@ -101,6 +102,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
       now,
     ),
     ...scenesOf(airport, { 2: "missed", 5: "corrected", 9: "late", 16: "missed" }, now),
+    ...supportScenes({ support, manager, nightManager, grill, franchisee }, now),
   ];
   for (const { at, play } of scenes.sort((one, other) => msBetween(other.at, one.at))) {
     clock.set(at);

@@ -10,7 +10,7 @@ import { recognitionEndpoints, recognitionProblems } from "./recognition.ts";
 import { reportEndpoints, reportProblems } from "./reports.ts";
 import { sessionEndpoints } from "./sessions.ts";
 import { setupEndpoints, setupProblems } from "./setup.ts";
-import { supportEndpoints, supportProblems } from "./support.ts";
+import { supportEndpoints } from "./support.ts";
 import { teamEndpoints, teamProblems } from "./team.ts";
 
 export * from "./accounts.ts";
@@ -59,6 +59,5 @@ export const problems = {
   ...reportProblems,
   ...posProblems,
   ...catalogProblems,
-  ...supportProblems,
 };
 export type Reason = keyof typeof problems;

@@ -1,7 +1,7 @@
 import { emailSchema, toInstant, type User } from "@holdline/core";
 import { pino } from "pino";
 import { openDatabase, type Sql } from "#db/database.ts";
-import { findCredentials, getUser, updateUser } from "#features/accounts/queries.ts";
+import { findCredentials, getUser, membershipsOf, updateUser } from "#features/accounts/queries.ts";
 import { issueResetCode, RESET_CODE_LIFE_HOURS } from "#features/accounts/resets.ts";
 import { databaseSettings, readSettings } from "#settings.ts";
 
@@ -29,6 +29,11 @@ export function printResetCode(email: string): Promise<void> {
 
 export function setSupportStaff(email: string, supportStaff: boolean): Promise<void> {
   return withAccount(email, async (sql, { id, name }) => {
+    // The app shows staff nothing but the inbox, which would shut them out of their restaurant.
+    if (supportStaff && (await membershipsOf(sql, id)).length > 0)
+      throw new Error(
+        `${name} belongs to a restaurant. Support staff need an account of their own.`,
+      );
     await updateUser(sql, id, { supportStaff });
     console.log(`${name} is ${supportStaff ? "now" : "no longer"} support staff.`);
   });

@@ -1,5 +1,6 @@
 export { AlertsScreen } from "./AlertsScreen.tsx";
 export { NotificationsNotice } from "./components/NotificationsNotice.tsx";
+export { useReadSupportAlerts } from "./hooks/useReadSupportAlerts.ts";
 export { useUnreadCount } from "./hooks/useUnreadCount.ts";
 export { NoticeTaps } from "./NoticeTaps.tsx";
 

@@ -1,3 +1,4 @@
+export { DeviceSection } from "./components/DeviceSection.tsx";
 export { SignOut } from "./components/SignOut.tsx";
 export { SettingsScreen } from "./SettingsScreen.tsx";
 

@@ -1,3 +1,4 @@
-export { SupportScreen } from "./SupportScreen.tsx";
-
-export type SupportParams = { threadId: string } | undefined;
+export { useCustomerWords } from "./hooks/useCustomerWords.ts";
+export { useSupportPages, useSupportRefresh } from "./hooks/useSupportPages.ts";
+export type { SupportPages } from "./hooks/useSupportPages.ts";
+export { SupportScreen, type SupportParams } from "./SupportScreen.tsx";

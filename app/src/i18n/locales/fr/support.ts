@@ -1,5 +1,50 @@
 import type { support as en } from "../en/support.ts";
 
 export const support: typeof en = {
-  reasons: {},
+  stale: "Reconnexion. Ceci n’est peut-être pas à jour.",
+  chat: {
+    title: "Assistance",
+    live: "En ligne",
+    liveText: "Quelqu’un est là pour vous.",
+    away: "Absent",
+    awayText: "Laissez un message. Nous répondrons ici.",
+    empty: "Comment vous aider\u00a0?",
+    emptyText: "Écrivez-nous à toute heure, dans votre langue. C’est gratuit.",
+    message: "Message",
+    send: "Envoyer",
+    byPin: "par code PIN",
+    noReplyNeeded: "Aucune réponse nécessaire",
+  },
+  callBack: {
+    title: "Demander à être rappelé",
+    intro: "Laissez votre numéro à toute heure et nous vous rappellerons. C’est gratuit.",
+    phone: "Numéro de téléphone",
+    notPhone: "Saisissez un seul numéro de téléphone, avec son indicatif.",
+    note: "À quel sujet\u00a0? (facultatif)",
+    signedOutHint: "Si vous ne pouvez pas vous connecter, indiquez l’e-mail de votre compte.",
+    submit: "Rappelez-moi",
+    requested: "Nous vous rappellerons au {{phone}}",
+    live: "Quelqu’un est là. Gardez votre téléphone à portée de main.",
+    away: "Personne n’est là pour le moment. Nous vous appellerons dès notre retour.",
+  },
+  inbox: {
+    title: "Demandes reçues",
+    chats: "Messages",
+    callBacks: "Appels",
+    noChats: "Personne n’a encore écrit",
+    noCallBacks: "Personne n’a encore demandé d’appel",
+    staysLive: "L’assistance apparaît en ligne tant que vous gardez cette application ouverte.",
+    notify: "Activez les notifications",
+    notifyText:
+      "Ce téléphone ne sonnera ni pour les nouveaux messages ni pour les demandes d’appel.",
+    waiting: "Attend depuis {{duration}}",
+    signedIn: "Depuis le compte de {{name}}",
+    signedOut: "Personne non connectée. Vérifiez son identité avant de lui donner un code.",
+    call: "Appeler",
+    close: "Clore",
+    closed: "Clos par {{name}}, {{ago}}",
+  },
+  reasons: {
+    cannot_dial: "L’appel n’a pas démarré. Composez le numéro sur un téléphone.",
+  },
 };

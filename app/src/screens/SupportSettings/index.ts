@@ -1,0 +1,3 @@
+export { SupportSettingsScreen } from "./SupportSettingsScreen.tsx";
+
+export type SupportSettingsParams = undefined;
