@@ -43,8 +43,20 @@ export function localTimeOf(instant: Instant, timezone: string): TimeOfDay {
   return wallClock(instant, timezone).slice(11, 16);
 }
 
+// Zone rules are read by a slow polyfill, and a screen asks for the same times at each redraw.
+const knownInstants = new Map<string, Instant>();
+const MOST_KNOWN_INSTANTS = 20_000;
+
 /** A time that daylight saving skips moves forward, and a repeated one means the first. */
 export function instantAt(date: LocalDate, time: TimeOfDay, timezone: string): Instant {
+  if (knownInstants.size > MOST_KNOWN_INSTANTS) knownInstants.clear();
+  const key = `${date} ${time} ${timezone}`;
+  const instant = knownInstants.get(key) ?? findInstant(date, time, timezone);
+  knownInstants.set(key, instant);
+  return instant;
+}
+
+function findInstant(date: LocalDate, time: TimeOfDay, timezone: string): Instant {
   const wall = Date.parse(`${date}T${time}:00Z`);
   const byOldOffset = wall - offsetMs(timezone, wall - DAY_MS);
   const byNewOffset = wall - offsetMs(timezone, wall + DAY_MS);

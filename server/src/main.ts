@@ -1,3 +1,4 @@
+import "./timeZones.ts";
 import { join } from "node:path";
 import { SECOND_MS, toInstant } from "@holdline/core";
 import { pino } from "pino";
