@@ -41,6 +41,7 @@ export function CallBackScreen(): ReactNode {
   });
 
   if (request.isSuccess) {
+    const unbroken = request.variables.phone.trim().replaceAll(" ", "\u00a0");
     return (
       <Screen
         title={t("callBack.title")}
@@ -48,7 +49,7 @@ export function CallBackScreen(): ReactNode {
       >
         <EmptyCard
           icon="phone-check-outline"
-          title={t("callBack.requested", { phone: request.variables.phone.trim() })}
+          title={t("callBack.requested", { phone: unbroken })}
           text={t(request.data.live ? "callBack.live" : "callBack.away")}
         />
       </Screen>
