@@ -23,6 +23,34 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** What the libraries' own manifests ask for, for features that Holdline doesn't use. */
+const UNUSED_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "com.google.android.c2dm.permission.RECEIVE",
+  // Each launcher's way to put a count on the icon, through expo-notifications' ShortcutBadger.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 function readApiUrl(): string {
   const url = process.env.HOLDLINE_API_URL?.trim() ?? "";
   if (!URL.canParse(url) || new URL(url).protocol !== "https:") {
@@ -64,12 +92,7 @@ const config: ExpoConfig = {
       backgroundColor: COLOURS.green,
     },
     permissions: ["POST_NOTIFICATIONS", "SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "com.google.android.c2dm.permission.RECEIVE",
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     [
