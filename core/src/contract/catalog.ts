@@ -9,7 +9,7 @@ import type { Endpoint, Problems } from "./endpoint.ts";
 
 export const MAX_CATALOG_ITEMS = 20_000;
 /** This many items of the greatest length still fit in a JSON body. */
-export const MAX_ITEMS_PER_REQUEST = 500;
+export const MAX_ADDED_AT_ONCE = 500;
 export const MAX_GUIDE_BYTES = 8 * 1024 * 1024;
 /** The longest that the server spends reading an inventory account. */
 export const INVENTORY_READ_MS = 45 * SECOND_MS;
@@ -20,6 +20,26 @@ export type CatalogItem = z.infer<typeof catalogItemSchema>;
 
 export function itemKey({ sku, name }: CatalogItem): string {
   return `${sku}\0${name}`;
+}
+
+const BATCH_BYTES = 255_000;
+const EMPTY_ITEM_BYTES = '{"sku":"","name":""},'.length;
+const MOST_BYTES_A_CHARACTER = 3;
+
+/** Splits items into lists that each fit in a JSON body. */
+export function batchesOf(items: CatalogItem[]): CatalogItem[][] {
+  const batches: CatalogItem[][] = [];
+  let room = 0;
+  for (const { sku, name } of items) {
+    const bytes = EMPTY_ITEM_BYTES + MOST_BYTES_A_CHARACTER * (sku.length + name.length);
+    if (bytes > room) {
+      batches.push([]);
+      room = BATCH_BYTES;
+    }
+    batches.at(-1)?.push({ sku, name });
+    room -= bytes;
+  }
+  return batches;
 }
 
 /** Finds the products made from an item. They can be renamed, so names count only for a shared SKU. */
@@ -68,7 +88,7 @@ const guidePreviewSchema = z.object({
 export type GuidePreview = z.infer<typeof guidePreviewSchema>;
 
 const someItemsSchema = z.object({
-  items: z.array(catalogItemSchema).min(1).max(MAX_ITEMS_PER_REQUEST),
+  items: z.array(catalogItemSchema).min(1),
 });
 const change = { params: idParamsSchema, response: emptySchema };
 
@@ -126,7 +146,10 @@ export const catalogEndpoints = {
     path: "/areas/{id}/catalog-products",
     summary: "Put catalog items at the end of an area, reusing products that are held alike",
     params: idParamsSchema,
-    body: someItemsSchema.extend({ holding: holdingSchema.optional() }),
+    body: z.object({
+      items: someItemsSchema.shape.items.max(MAX_ADDED_AT_ONCE),
+      holding: holdingSchema.optional(),
+    }),
     response: z.object({ setup: setupSchema }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,4 +1,4 @@
-import { MAX_CATALOG_ITEMS, MAX_ITEMS_PER_REQUEST, productsOf } from "@holdline/core";
+import { batchesOf, MAX_CATALOG_ITEMS, productsOf } from "@holdline/core";
 import { startTestServer } from "@holdline/dev/server/testServer.ts";
 import { expect, test } from "vitest";
 import { BEEF, CHICKEN, openCatalog, PINEAPPLE, STOCK } from "./test/stock.ts";
@@ -90,17 +90,18 @@ test("removing an item leaves its product", async () => {
   expect((await api.getSetup({ params })).products).toEqual(products);
 });
 
-test("the longest items fit in a request, but not in a full catalog", async () => {
+test("batches of the longest items fit in a request, until the catalog is full", async () => {
   const { api, params, keep, names } = await stocked([BEEF]);
   const many = (length, text) =>
     Array.from({ length }, (_, index) => ({
       sku: `${index}`.padEnd(40, text),
       name: text.repeat(120),
     }));
-  const { login } = server.inventory.openAccount(many(MAX_CATALOG_ITEMS - 1, "x"));
+  for (const batch of batchesOf(many(1200, "鶏"))) await keep(batch);
+  const { login } = server.inventory.openAccount(many(MAX_CATALOG_ITEMS - 1201, "x"));
   await api.linkInventory({ params, body: login });
 
-  await expect(keep(many(MAX_ITEMS_PER_REQUEST, "鶏"))).rejects.toMatchObject({
+  await expect(keep([CHICKEN])).rejects.toMatchObject({
     reason: "catalog_full",
   });
   expect(await names()).toHaveLength(MAX_CATALOG_ITEMS);

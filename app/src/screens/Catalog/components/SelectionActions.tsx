@@ -1,4 +1,4 @@
-import { MAX_ITEMS_PER_REQUEST, type Area, type Catalog } from "@holdline/core";
+import { MAX_ADDED_AT_ONCE, type Area, type Catalog } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,8 +55,8 @@ export function SelectionActions({ items, into, onDone }: SelectionActionsProps)
         {...sheets.propsOf("add")}
         title={into ? t("add.to", { area: into.name }) : t("add.title")}
       >
-        {items.length > MAX_ITEMS_PER_REQUEST ? (
-          <Banner title={t("add.tooMany", { max: MAX_ITEMS_PER_REQUEST })} />
+        {items.length > MAX_ADDED_AT_ONCE ? (
+          <Banner title={t("add.tooMany", { max: MAX_ADDED_AT_ONCE })} />
         ) : (
           <AddToAreaForm items={items} into={into} onAdded={finishAdding} />
         )}

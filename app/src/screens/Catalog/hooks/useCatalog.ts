@@ -1,7 +1,7 @@
 import {
+  batchesOf,
   INVENTORY_READ_MS,
   MAX_GUIDE_BYTES,
-  MAX_ITEMS_PER_REQUEST,
   SECOND_MS,
   type Catalog,
   type CatalogItem,
@@ -47,9 +47,7 @@ async function inBatches(
   items: CatalogItem[],
   send: (body: { items: CatalogItem[] }) => Promise<unknown>,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += MAX_ITEMS_PER_REQUEST) {
-    await send({ items: items.slice(start, start + MAX_ITEMS_PER_REQUEST) });
-  }
+  for (const batch of batchesOf(items)) await send({ items: batch });
 }
 
 /** Each change settles once the catalog is loaded again, since even a failed one can leave news. */

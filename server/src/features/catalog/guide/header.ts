@@ -35,6 +35,7 @@ const SKU_HEADINGS = whole(
   "upc|gtin|ean",
 );
 const NAME_HEADINGS = whole(
+  "productname|nombreproducto|nomproduit",
   `${THING}${NAME}|${NAME}${THING}`,
   NAME,
   `${THING}${DESCRIPTION}|${DESCRIPTION}${THING}`,
