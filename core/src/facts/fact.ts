@@ -72,7 +72,7 @@ export const factSchemas = {
   }),
   submit: inSession.extend({
     kind: z.literal("submit"),
-    /** What the phone knew from other devices. Null means all that the server has. */
+    /** The facts that its phone judged it on. Null means all that the server has. */
     knownIds: orNull(z.array(idSchema).max(5000)),
   }),
   approval: aboutReading.extend({ kind: z.literal("approval") }),

@@ -93,23 +93,24 @@ test("a manual reading is approved by someone else, and only while it stands", (
   expect(approve(manual, manager)).toBe("reading_voided");
 });
 
-test("a submit is judged on what its phone knew, and another phone's failure stays open", () => {
+test("a submit is judged on what its phone knew, and any other failure stays open", () => {
   const kitchen = openKitchen();
-  kitchen.temp("11:00", 140);
+  const knownIds = [kitchen.temp("11:00", 140).id];
   kitchen.temp("11:01", 120, { deviceId: newId() });
+  kitchen.temp("11:03", 120);
 
   expect(kitchen.record("submit", "11:02").refusal).toBe("session_incomplete");
-  expect(kitchen.record("submit", "11:02", { knownIds: [] }).refusal).toBeNull();
+  expect(kitchen.record("submit", "11:02", { knownIds }).refusal).toBeNull();
   expect(kitchen.state("11:03")).toMatchObject({
     status: "submitted",
-    corrections: [{ outcome: "open" }],
+    corrections: [{ outcome: "open" }, { outcome: "open" }],
   });
 });
 
 test("a clock wound forward is flagged, not refused, and can't do a session ahead of its time", () => {
   const kitchen = openKitchen();
-  kitchen.temp("11:00", 140, {}, arrivingAt("08:00"));
-  const submit = kitchen.record("submit", "11:01", { knownIds: [] }, arrivingAt("08:01"));
+  const knownIds = [kitchen.temp("11:00", 140, {}, arrivingAt("08:00")).id];
+  const submit = kitchen.record("submit", "11:01", { knownIds }, arrivingAt("08:01"));
 
   expect(submit).toMatchObject({ refusal: null, timeUnverified: true });
   expect(kitchen.state("11:05")).toMatchObject({ status: "due", remaining: [chicken] });

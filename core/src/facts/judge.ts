@@ -170,16 +170,15 @@ function checkOther(
     .exhaustive();
 }
 
-/** The log as the submitting phone saw it: its own facts, and those that it names. */
+/** The log as the submitting phone saw it, whatever has arrived before or since. */
 function knownTo(submit: Fact<"submit">, { log, arrival }: Circumstances): readonly Entry[] {
   if (submit.knownIds === null) return log;
   const known = new Set(submit.knownIds);
   // A phone whose clock is wrong took its own times at face value. Its submit is flagged instead.
   const atFaceValue = isTimeUnverified(submit, arrival) && { timeUnverified: false };
-  return log.flatMap((entry) => {
-    if (entry.deviceId && entry.deviceId === submit.deviceId) return { ...entry, ...atFaceValue };
-    return known.has(entry.id) ? entry : [];
-  });
+  return log
+    .filter(({ id }) => known.has(id))
+    .map((entry) => (entry.deviceId === submit.deviceId ? { ...entry, ...atFaceValue } : entry));
 }
 
 function checkAboutReading(

@@ -1,4 +1,5 @@
 import {
+  answersTo,
   FACT_ABILITY,
   factSchema,
   findArea,
@@ -122,7 +123,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
         await queuePairing(tables, { ...envelope, serial: pairedSerial }, author.name);
 
       const made = [];
-      for (const content of draftsFor(draft, session, log, envelope.deviceId)) {
+      for (const content of draftsFor(draft, session, log)) {
         const sealed = await seal(tables, { ...content, ...envelope, setupVersion: setup.version });
         const fact = sealed as SessionFact;
         const photoKey = photoKeyOf(fact);
@@ -159,21 +160,18 @@ export function createRecorder(parts: RecorderParts): Recorder {
 }
 
 /** The draft, with what the server needs around it. */
-function draftsFor(
-  draft: Draft,
-  { areaId, date }: Session,
-  log: Entry[],
-  deviceId: string | null | undefined,
-): Draft[] {
+function draftsFor(draft: Draft, session: Session, log: Entry[]): Draft[] {
   const { sessionId } = draft;
+  const { areaId, date } = session;
   if (draft.kind === "submit") {
     const knownIds = log
-      .filter((one) => one.areaId === areaId && one.date === date && one.deviceId !== deviceId)
+      .filter((one) => one.areaId === areaId && one.date === date)
+      .filter((one) => one.kind === "off_line" || answersTo(session, one.sessionId))
       .map(({ id }) => id);
     return [{ ...draft, knownIds }];
   }
   // Only a start can tell the server of a session that it hasn't planned, or no longer plans.
-  const started = draft.kind === "start" || log.some((one) => one.sessionId === sessionId);
+  const started = draft.kind === "start" || log.findLast((one) => one.sessionId === sessionId);
   return started ? [draft] : [{ kind: "start", sessionId, areaId, date }, draft];
 }
 
