@@ -21,6 +21,10 @@ export function hasReason(error: unknown, ...reasons: string[]): error is AppErr
   return error instanceof AppError && reasons.includes(error.reason);
 }
 
+export function hasStatus(error: unknown, ...statuses: number[]): error is AppError {
+  return error instanceof AppError && statuses.some((status) => status === error.status);
+}
+
 export function toAppError(error: unknown): AppError {
   return error instanceof AppError
     ? error

@@ -17,12 +17,13 @@ export type QueueRepository = {
   unsentAfter(sequence: number, limit: number): Promise<QueueItem[]>;
   /** Latest first. */
   setAside(limit: number): Promise<QueueItem[]>;
+  oldestHeld(): Promise<QueueItem | undefined>;
   tally(): Promise<QueueTally>;
   photoKeys(): Promise<string[]>;
+  /** Its new state is one that nobody has seen yet. */
   update(item: QueueItem): Promise<void>;
   markSeen(now: Instant): Promise<void>;
   remove(factId: string): Promise<void>;
-  removeHeld(factIds: string[]): Promise<void>;
   removeSeenBefore(instant: Instant): Promise<void>;
 };
 
@@ -56,6 +57,8 @@ export function queueRepository(sql: SqlConnection): QueueRepository {
     unsentAfter: (sequence, limit) =>
       items(`where ${UNSENT} and sequence > ? order by sequence limit ?`, [sequence, limit]),
     setAside: (limit) => items(`where ${SET_ASIDE} order by sequence desc limit ?`, [limit]),
+    oldestHeld: async () =>
+      (await items(`where ${SET_ASIDE} and state = 'held' order by sequence limit 1`, []))[0],
     async tally() {
       const [row] = await sql.all(
         `select
@@ -75,19 +78,13 @@ export function queueRepository(sql: SqlConnection): QueueRepository {
         "select photo_key as value from queue where photo_key is not null",
       ),
     update: ({ sequence, state, reason, strikes }) =>
-      sql.run("update queue set state = ?, reason = ?, strikes = ? where sequence = ?", [
-        state,
-        reason,
-        strikes,
-        sequence,
-      ]),
+      sql.run(
+        "update queue set state = ?, reason = ?, strikes = ?, seen_at = null where sequence = ?",
+        [state, reason, strikes, sequence],
+      ),
     markSeen: (now) =>
       sql.run(`update queue set seen_at = ? where ${SET_ASIDE} and seen_at is null`, [now]),
     remove: (factId) => sql.run("delete from queue where id = ?", [factId]),
-    removeHeld: (factIds) =>
-      sql.run("delete from queue where state = 'held' and id in (select value from json_each(?))", [
-        JSON.stringify(factIds),
-      ]),
     removeSeenBefore: (instant) =>
       sql.run(`delete from queue where ${SET_ASIDE} and seen_at < ?`, [instant]),
   };

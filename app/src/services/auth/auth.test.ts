@@ -182,6 +182,25 @@ describe("a shared device", () => {
     expect(phone.session().progress.done).toBe(1);
   });
 
+  test("learns what became of held work, though it is unlinked and some was refused", async () => {
+    const { phone, share, api, params, setAside } = await startShift(server);
+    const { ana } = await share();
+    phone.airplane(true);
+    await phone.services.auth.signInWithPin(ana.pin);
+    await phone.photos.remove((await phone.capture("Chicken")).photoKey);
+    await phone.capture("Fries");
+    await api.unlinkDevice({ params: { ...params, deviceId: stateOf(phone).deviceId } });
+    phone.airplane(false);
+    await phone.services.catchUp();
+    await phone.services.sync.markSeen();
+
+    const factIds = (await setAside()).map(({ fact }) => fact.id);
+    await api.acceptHeld({ params, body: { factIds } });
+    await phone.services.catchUp();
+    expect(await phone.items()).toMatchObject([{ state: "refused", reason: "photo_missing" }]);
+    expect(phone.status().setAside).toBe(1);
+  });
+
   test("loses its PIN hashes and its log when unlinked, but not its queue", async () => {
     const { phone, share, api, params, setAside } = await startShift(server);
     const { ana } = await share();

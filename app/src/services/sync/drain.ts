@@ -1,31 +1,23 @@
-import { photoKeyOf, type Receipt } from "@holdline/core";
-import { AppError, toAppError } from "#api/AppError.ts";
+import { photoKeyOf } from "@holdline/core";
+import { AppError, hasStatus, toAppError } from "#api/AppError.ts";
 import type { Database } from "#db/database.ts";
 import type { QueueItem } from "#db/schemas/queueItem.ts";
 import type { Logbook } from "../log/logbook.ts";
 import { bestEffort } from "../oneAtATime.ts";
 import { dependsOn } from "./dependsOn.ts";
-import { sendFact } from "./sendFact.ts";
-import { settleReceived, settleRefused } from "./settle.ts";
+import { sendFact, type Answer } from "./sendFact.ts";
+import { settle } from "./settle.ts";
 import { startUploads, type UploadParts } from "./uploads.ts";
 
 const PHOTOS_AHEAD = 4;
 const ITEMS_PER_READ = 50;
 export const STRIKES_TO_PARK = 5;
 
-/** The server has heard the fact and said no. Asking again would change nothing. */
-const REFUSING = [403, 404, 409, 413, 422];
 /** The server is turning everything away, so the item isn't to blame. */
 const TURNING_AWAY = [401, 429, 503];
 
 export type DrainParts = UploadParts & { db: Database; logbook: Logbook };
 export type Pass = { retryParked: boolean; signal: AbortSignal };
-
-type Answer = Receipt | AppError;
-
-function hasStatus(error: unknown, statuses: (number | null)[]): error is AppError {
-  return error instanceof AppError && statuses.includes(error.status);
-}
 
 /** One pass over the queue, in order. It rejects with whatever keeps it from going on. */
 export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pass): Promise<void> {
@@ -39,7 +31,7 @@ export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pas
 
   /** Resolves only if the item is now parked, so that the rest may go on without it. */
   async function strike(item: QueueItem, error: unknown): Promise<void> {
-    if (hasStatus(error, TURNING_AWAY)) throw error;
+    if (hasStatus(error, ...TURNING_AWAY)) throw error;
     await api.checkHealth({ signal });
     const strikes = item.strikes + 1;
     const state = strikes < STRIKES_TO_PARK ? "waiting" : "parked";
@@ -62,7 +54,6 @@ export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pas
     try {
       return await sending;
     } catch (error) {
-      if (hasStatus(error, REFUSING)) return error;
       await strike(item, error);
       return null;
     }
@@ -73,7 +64,7 @@ export async function drainQueue(parts: DrainParts, { retryParked, signal }: Pas
   try {
     for await (const [item, ahead] of unsentItems(db)) {
       const [answer] = await Promise.all([answerTo(item, ahead), settling]);
-      if (answer) void bestEffort((settling = settle(parts, item, answer)));
+      if (answer) void bestEffort((settling = finish(parts, item, answer)));
       else leftBehind.push(item);
     }
   } finally {
@@ -94,15 +85,11 @@ async function* unsentItems(db: Database): AsyncGenerator<[QueueItem, QueueItem[
   }
 }
 
-async function settle(parts: DrainParts, item: QueueItem, answer: Answer): Promise<void> {
+async function finish(parts: DrainParts, item: QueueItem, answer: Answer): Promise<void> {
   const { logbook, photos, uploaded } = parts;
   const key = photoKeyOf(item.fact);
   if (key) uploaded.delete(key);
-  if (answer instanceof AppError) {
-    await logbook.commit((tables) => settleRefused(tables, item, answer.reason));
-    return;
-  }
   // The file goes first: on a full disk that makes room for the commit, and a replay needs no photo.
-  if (key) await bestEffort(photos.remove(key));
-  await logbook.commit((tables) => settleReceived(tables, item, answer));
+  if (key && !(answer instanceof AppError)) await bestEffort(photos.remove(key));
+  await logbook.commit((tables) => settle(tables, item, answer));
 }

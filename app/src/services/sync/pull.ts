@@ -15,13 +15,12 @@ export async function pullChanges({ api, db, logbook, auth }: PullParts): Promis
     more = page.more;
     if (!page.setup && page.cursor === from?.cursor) return;
 
-    await logbook.commit(async ({ restaurants, queue }): Promise<Change> => {
+    await logbook.commit(async ({ restaurants }): Promise<Change> => {
       // A sign-out may have wiped the restaurant while the request was out.
       const wiped = from && !(await restaurants.bookmark(id));
       if (wiped || auth.store.getState().restaurantId !== id) return {};
       if (page.setup) await restaurants.saveSetup(page.setup);
       await restaurants.saveCursor(id, page.cursor);
-      await queue.removeHeld(page.entries.map((entry) => entry.id));
       return { put: page.entries, setup: page.setup };
     });
   }

@@ -1,10 +1,24 @@
 import type { Fact, Receipt } from "@holdline/core";
 import { match } from "ts-pattern";
-import { AppError } from "#api/AppError.ts";
+import { AppError, hasStatus } from "#api/AppError.ts";
 import type { Api } from "#api/client.ts";
 
+/** The server has heard the fact and said no. Asking again would change nothing. */
+const REFUSING = [403, 404, 409, 413, 422];
+
+/** A receipt or a refusal. */
+export type Answer = Receipt | AppError;
+
+/** Rejects with whatever calls for another try. */
+export function sendFact(api: Api, fact: Fact, signal?: AbortSignal): Promise<Answer> {
+  return receiptFor(api, fact, signal).catch((error: unknown) => {
+    if (hasStatus(error, ...REFUSING)) return error;
+    throw error;
+  });
+}
+
 /** With the device's token, so that the queue drains whoever is signed in. */
-export async function sendFact(api: Api, fact: Fact, signal?: AbortSignal): Promise<Receipt> {
+async function receiptFor(api: Api, fact: Fact, signal?: AbortSignal): Promise<Receipt> {
   const to = <Body>(id: string, body: Body) => ({
     as: "device" as const,
     params: { id },

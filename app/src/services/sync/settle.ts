@@ -1,22 +1,31 @@
 import { opensCorrection, refusalSchema, type Receipt } from "@holdline/core";
+import { AppError } from "#api/AppError.ts";
 import type { Repositories } from "#db/database.ts";
 import type { QueueItem } from "#db/schemas/queueItem.ts";
 import type { Change } from "../log/logbook.ts";
 import { QUEUED_PAIRING } from "../log/recorder.ts";
 import { readingFollowedBy } from "./dependsOn.ts";
+import type { Answer } from "./sendFact.ts";
 
 const UNKNOWN_THERE = ["unknown_reading", "not_found"];
 
-/** The server has the fact for good. A held one counts for nothing until it comes back in the feed. */
-export async function settleReceived(
+/** Writes down what the server said of an item. */
+export function settle(tables: Repositories, item: QueueItem, answer: Answer): Promise<Change> {
+  return answer instanceof AppError
+    ? settleRefused(tables, item, answer.reason)
+    : settleReceived(tables, item, answer);
+}
+
+/** The server has the fact for good. A held one counts for nothing until a manager accepts it. */
+async function settleReceived(
   { queue, entries, restaurants }: Repositories,
   item: QueueItem,
   { factId, standing, entry }: Receipt,
 ): Promise<Change> {
-  const released = standing === "held" && Boolean((await entries.find(factId))?.receivedAt);
-  if (standing === "held" && !released) {
+  if (standing === "held") {
     await queue.update({ ...item, state: "held", reason: "held" });
-    return { remove: [factId] };
+    const acceptedSince = (await entries.find(factId))?.receivedAt;
+    return acceptedSince ? {} : { remove: [factId] };
   }
   await queue.remove(factId);
   if (!entry) return {};
@@ -25,7 +34,7 @@ export async function settleReceived(
 }
 
 /** The fact leaves the log, so its product is due again. Failed food still needs its outcome. */
-export async function settleRefused(
+async function settleRefused(
   { queue, entries, values }: Repositories,
   item: QueueItem,
   reason: string,

@@ -54,6 +54,18 @@ describe("only an acknowledgement counts", () => {
     expect(phone.status()).toMatchObject({ waiting: 0, lastError: null });
   });
 
+  test("an upload that is turned down is no refusal of its reading", async () => {
+    const { phone, arrivals } = await startShift(server, { time: manualTime() });
+    phone.intercept(/media/, () => problem(422, "invalid_request"));
+    await phone.capture("Chicken");
+    await phone.services.sync.drain();
+    expect(phone.status()).toMatchObject({ waitingReadings: 1, setAside: 0 });
+
+    phone.carrier = fetch;
+    await phone.services.sync.drain();
+    expect(await arrivals()).toEqual(["start", "Chicken"]);
+  });
+
   test("a request that is never answered times out", async () => {
     const time = manualTime();
     const { phone } = await startShift(server, { time });

@@ -8,6 +8,7 @@ import type { Auth } from "../auth/auth.ts";
 import { bestEffort, oneAtATime } from "../oneAtATime.ts";
 import { createTimer } from "../timer.ts";
 import { drainQueue } from "./drain.ts";
+import { askAboutHeld } from "./held.ts";
 import { pullChanges, type PullParts } from "./pull.ts";
 import type { SyncStatus } from "./status.ts";
 
@@ -98,6 +99,7 @@ export function createSync(parts: SyncParts): Sync {
       store.setState({ pullError: toAppError(error) });
       throw error;
     }
+    await bestEffort(askAboutHeld(parts));
     const nowMs = Date.parse(clock.now());
     if (!logbook.store.getState().setup || nowMs - prunedMs < PRUNE_EVERY_MS) return;
     prunedMs = nowMs;
