@@ -6,7 +6,7 @@ import { join } from "node:path";
 import type { ServicePlatform } from "@holdline/app/src/platform/index.ts";
 import { createServices, type Services } from "@holdline/app/src/services/index.ts";
 import type { Clock } from "@holdline/core";
-import axios from "axios";
+import axios, { type AxiosAdapter } from "axios";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import {
   createSimulatedBluetooth,
@@ -38,6 +38,8 @@ export type NodePhoneOptions = {
   random?(): number;
   /** Keeps the server's live stream open. Left out, nothing is pushed to the phone. */
   liveStream?: boolean;
+  /** Takes API requests in place of the carrier. */
+  adapter?: AxiosAdapter;
   /** Ports to use in place of the usual stand-ins. */
   ports?: Partial<ServicePlatform>;
 };
@@ -88,21 +90,23 @@ export function createNodePhone(options: NodePhoneOptions): NodePhone {
     });
   }
 
-  async function carry(input: URL | Request | string, init?: RequestInit): Promise<Response> {
+  async function overTheAir<Answer>(send: () => Promise<Answer>): Promise<Answer> {
     const hasSignal = () => assert(!dials.getState().airplane, "Network request failed");
     hasSignal();
-    const response = await phone.carrier(
-      input instanceof Request ? input : new Request(input, init),
-    );
+    const answer = await send();
     hasSignal();
-    return response;
+    return answer;
+  }
+
+  function carry(input: URL | Request | string, init?: RequestInit): Promise<Response> {
+    return phone.carrier(input instanceof Request ? input : new Request(input, init));
   }
 
   function platformFor({ through, signal }: AppProcess): ServicePlatform {
     const sqlite = openSqlite(join(phone.container, "holdline.db"), isDiskFull);
     signal.addEventListener("abort", sqlite.close);
     signal.addEventListener("abort", thermometer.dropConnection);
-    const adapter = axios.getAdapter("fetch", { env: { fetch: carry } });
+    const adapter = options.adapter ?? axios.getAdapter("fetch", { env: { fetch: carry } });
 
     return {
       apiUrl: server.url,
@@ -117,11 +121,12 @@ export function createNodePhone(options: NodePhoneOptions): NodePhone {
         openSettings: async () => {},
       }),
       network: through({
-        adapter: async (config) => adapter(config),
+        adapter: async (config) => overTheAir(() => adapter(config)),
         async openStream(url, { headers, signal: closed }) {
           const cut = new AbortController();
           through({ watch }).watch("airplane", () => cut.abort());
-          return carry(url, { headers, signal: AbortSignal.any([closed, signal, cut.signal]) });
+          const ended = AbortSignal.any([closed, signal, cut.signal]);
+          return overTheAir(() => carry(url, { headers, signal: ended }));
         },
         onChange: (listener) => watch("airplane", (on) => listener(!on)),
       }),

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { MINUTE_MS, photoKeyOf, type Entry, type Fact } from "@holdline/core";
+import { photoKeyOf, type Entry, type Fact } from "@holdline/core";
 import { match } from "ts-pattern";
 import type { Deed, World } from "./world.ts";
 
@@ -70,6 +70,8 @@ function records(entry: Entry, deed: Deed): boolean {
 /** Each deed is stored once, whole and in order, or set aside in plain sight for a true reason. */
 export async function auditFacts(world: World, stored: Stored): Promise<Finding[]> {
   const findings: Finding[] = [];
+  // By now a manager has accepted whatever was held.
+  const refusals = stored.setAside.filter(({ standing }) => standing === "refused");
   const shown = new Set<unknown>();
   for (const [index, { phone }] of world.devices.entries()) {
     const items = await phone.services.sync.items(1000);
@@ -77,8 +79,8 @@ export async function auditFacts(world: World, stored: Stored): Promise<Finding[
       shown.add(fact.id);
       const detail = `${fact.kind} ${fact.sequence} of device ${index} is ${state}: ${reason}`;
       if (state === "waiting" || state === "parked") findings.push({ flaw: "stuck", detail });
-      else if (!stored.setAside.some(({ id }) => id === fact.id))
-        findings.push({ flaw: "wronglySetAside", detail: `${detail}, unknown to managers` });
+      else if (!refusals.some((refusal) => refusal.id === fact.id && refusal.reason === reason))
+        findings.push({ flaw: "wronglySetAside", detail: `${detail}, but not so for managers` });
     }
   }
 
@@ -96,8 +98,10 @@ export async function auditFacts(world: World, stored: Stored): Promise<Finding[
     }
   }
 
+  // A phone adds starts by itself, and voids come from the manager's office.
   const invented = stored.log.filter(
-    (entry) => entry.kind !== "start" && !world.deeds.some((deed) => records(entry, deed)),
+    (entry) =>
+      !["start", "void"].includes(entry.kind) && !world.deeds.some((deed) => records(entry, deed)),
   );
   for (const { kind } of invented)
     findings.push({ flaw: "duplicated", detail: `a ${kind} that nobody made` });
@@ -127,7 +131,6 @@ function isTrueReason(world: World, stored: Stored, deed: Deed, reason: string):
 
   return match(reason)
     .with("photo_missing", () => world.destroyedPhotos.has(deed.photoKey ?? ""))
-    .with("session_not_open", () => deed.trueMs < (session.dueMs ?? 0) - 30 * MINUTE_MS)
     .with("unknown_reading", () => deed.corrects !== null && wasRefused(stored, deed.corrects))
     .with("session_incomplete", () => before.some((other) => wasRefused(stored, other)))
     .with("author_removed", () => wasRemoved(deed))
@@ -136,37 +139,43 @@ function isTrueReason(world: World, stored: Stored, deed: Deed, reason: string):
     .otherwise(() => false);
 }
 
-/** Only what kept failing, what had to wait behind that, and what a manager held may be overtaken. */
+/** Only what was parked at the time, and what a manager held, may be overtaken. */
 function auditOrder(world: World, stored: Stored): Finding[] {
-  const triesOf = (subject?: string | null) => world.network.attempts.get(subject ?? "") ?? 0;
-  const place = (fact: Queued) => fact.sequence ?? 0;
   const sent: Queued[] = [
     ...stored.pairings,
     ...stored.log,
     ...stored.setAside.map(({ fact }) => fact),
   ];
 
-  return world.devices.flatMap((device) => {
-    const arrivals = stored.log.filter(({ deviceId }) => deviceId === device.id);
-    const isExcused = (entry: Entry) =>
+  function keptFailing({ id, photoKey }: Queued, momentMs: number): boolean {
+    const tries = world.network.attempts.filter(({ subject }) => [id, photoKey].includes(subject));
+    const failed = tries.filter(({ atMs }) => atMs < momentMs);
+    return failed.length >= TRIES_TO_PARK && tries.length > failed.length;
+  }
+
+  function mayOvertake(later: Entry, entry: Entry): boolean {
+    const isInItsWay = ({ deviceId, sequence, areaId = entry.areaId }: Queued) =>
+      deviceId === entry.deviceId &&
+      areaId === entry.areaId &&
+      (sequence ?? 0) <= (entry.sequence ?? 0);
+    return (
       stored.setAside.some(({ id, standing }) => id === entry.id && standing === "held") ||
       sent.some(
-        (other) =>
-          other.deviceId === device.id &&
-          place(other) <= place(entry) &&
-          (other.areaId ?? entry.areaId) === entry.areaId &&
-          triesOf(other.id) + triesOf(other.photoKey) >= TRIES_TO_PARK,
-      );
+        (other) => isInItsWay(other) && keptFailing(other, Date.parse(later.receivedAt ?? "")),
+      )
+    );
+  }
 
-    const deeds = world.deeds.filter((deed) => deed.device === device);
-    const positions = deeds.map((deed) => arrivals.findIndex((entry) => records(entry, deed)));
-    return deeds.flatMap((deed, index): Finding[] => {
-      const position = positions[index] ?? -1;
-      const entry = arrivals[position];
-      const overtaken = positions.slice(index + 1).some((later) => later >= 0 && later < position);
-      return entry && overtaken && !isExcused(entry)
-        ? [{ flaw: "reordered", detail: nameOf(world, deed) }]
-        : [];
-    });
+  const arrivals = world.deeds.flatMap((deed) => {
+    const entry = stored.log.find((one) => records(one, deed));
+    return entry ? { deed, entry, position: stored.log.indexOf(entry) } : [];
   });
+  return arrivals
+    .filter(({ deed, entry, position }, index) =>
+      arrivals
+        .slice(index + 1)
+        .filter((later) => later.deed.device === deed.device && later.position < position)
+        .some((later) => !mayOvertake(later.entry, entry)),
+    )
+    .map(({ deed }) => ({ flaw: "reordered", detail: nameOf(world, deed) }));
 }

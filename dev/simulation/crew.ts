@@ -8,6 +8,7 @@ import {
   isOpen,
   isUnresolved,
   localDateOf,
+  manualReasonSchema,
   type Correction,
   type Limits,
   type Session,
@@ -117,9 +118,11 @@ type Temperature = { productId: string; tempF: number; parentReadingId?: string 
 function temp({ world, device }: Worker, session: Session, temperature: Temperature): Intent {
   const reading = { kind: "reading", sessionId: session.id, ...temperature } as const;
   const probeSerial = device.phone.services.thermometer.store.getState().paired?.serial;
-  return probeSerial && world.dice.chance(0.8)
-    ? { session, draft: { ...reading, source: "probe", probeSerial }, photo: true }
-    : { session, draft: { ...reading, source: "manual", manualReason: "battery_dead" } };
+  if (probeSerial && world.dice.chance(0.8))
+    return { session, draft: { ...reading, source: "probe", probeSerial }, photo: true };
+  const manualReason = world.dice.pick(manualReasonSchema.options);
+  const manualNote = manualReason === "other" ? "Se cayó en la freidora" : null;
+  return { session, draft: { ...reading, source: "manual", manualReason, manualNote } };
 }
 
 function correct(
@@ -148,7 +151,7 @@ function correct(
     .with("retemp", () =>
       temp(worker, session, {
         productId: reading.productId,
-        tempF: TEMPS[kindOf(reading.limits)][dice.weighted({ safe: 2, unsafe: 1 })],
+        tempF: TEMPS[kindOf(reading.limits)][dice.weighted({ safe: 3, marginal: 1, unsafe: 2 })],
         parentReadingId: reading.id,
       }),
     )

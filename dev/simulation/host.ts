@@ -13,11 +13,14 @@ export type Host = {
 
 export async function startHost(): Promise<Host> {
   const database = await createScratchDatabase();
+  const url = new URL(database.url);
+  // PostgreSQL is never killed here, so its commits needn't wait for the disk.
+  url.searchParams.set("options", "--synchronous_commit=off");
   const current = { clock: movableClock() };
   const start = (port?: number) =>
     startDevServer({
       port,
-      databaseUrl: database.url,
+      databaseUrl: url.href,
       ticking: false,
       clock: { now: () => current.clock.now(), set: (now) => current.clock.set(now) },
     });

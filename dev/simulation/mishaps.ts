@@ -28,10 +28,10 @@ const MISHAPS: Record<string, Mishap> = {
   },
   clockJump: {
     weight: 5,
-    strike({ dice }, device) {
+    strike({ dice, time }, device) {
       const sizeMs = dice.pick([0, MINUTE_MS, 10 * MINUTE_MS, 2 * HOUR_MS, DAY_MS]);
       device.phone.dials.setState({ clockErrorMs: sizeMs * dice.pick([1, -1]) });
-      device.clockChanged = true;
+      device.clockChangedMs = time.now();
     },
   },
   lostPhoto: {
@@ -91,6 +91,24 @@ const MISHAPS: Record<string, Mishap> = {
       await restaurant.manager.api.setSchedule({
         params: { id: slot.areaId },
         body: { timesOfDay: timesOfDay(ofArea, restaurant.setup.timezone) },
+      });
+    },
+  },
+  voidedReading: {
+    weight: 4,
+    async strike({ deeds, dice, restaurant }) {
+      const { api } = restaurant.manager;
+      const { entries } = await api.pullChanges({ params: { id: restaurant.id }, query: {} });
+      const voidable = deeds.filter(
+        ({ kind, content, voided }) =>
+          kind === "reading" && !voided && entries.some(({ id }) => id === content.id),
+      );
+      if (voidable.length === 0) return;
+      const deed = dice.pick(voidable.slice(-3));
+      deed.voided = true;
+      await api.voidReading({
+        params: { id: String(deed.content.id) },
+        body: { reason: "Wrong pan" },
       });
     },
   },

@@ -1,8 +1,14 @@
 import { hash } from "node:crypto";
 import { SECOND_MS } from "@holdline/core";
+import axios, {
+  type AxiosAdapter,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from "axios";
 import { match } from "ts-pattern";
-import type { Carrier, Time } from "../node/index.ts";
+import type { Time } from "../node/index.ts";
 import type { Dice } from "./dice.ts";
+import type { Host } from "./host.ts";
 import type { Scheduler } from "./scheduler.ts";
 
 /** Longer than any of the app's timeouts, so a request can land after it was given up on. */
@@ -22,7 +28,7 @@ const FAULT_WEIGHTS = {
 };
 
 export type Network = {
-  carrier: Carrier;
+  adapter: AxiosAdapter;
   /** The share of requests that meet a fault. */
   faultRate: number;
   /** The next fact or photo to be sent fails every time, until `heal`. */
@@ -30,29 +36,44 @@ export type Network = {
   /** The server turns down every user's token that it has seen so far. */
   expireTokens(): void;
   heal(): void;
-  /** How often each fact's id and each photo's key was sent. */
-  attempts: Map<string, number>;
+  /** Each time that a fact's id or a photo's key was sent. */
+  attempts: { subject: string; atMs: number }[];
 };
 
-type NetworkParts = { time: Time; dice: Dice; scheduler: Scheduler; onFault(name: string): void };
+type NetworkParts = {
+  host: Host;
+  time: Time;
+  dice: Dice;
+  scheduler: Scheduler;
+  onFault(name: string): void;
+};
 
-export function createNetwork({ time, dice, scheduler, onFault }: NetworkParts): Network {
+type Sent = InternalAxiosRequestConfig<string | FormData | undefined>;
+type Reply = Pick<AxiosResponse, "status" | "headers" | "data">;
+/** Null cuts the connection. */
+type Answer = (reply: Reply | null) => void;
+
+/** Hands requests straight to the server's routes. Sockets would only make a run slower. */
+export function createNetwork({ host, time, dice, scheduler, onFault }: NetworkParts): Network {
   const poisoned = new Set<string>();
   const userTokens = new Map<string, "good" | "expired">();
   let poisonsNext = false;
 
-  async function deliver(request: Request, body: ArrayBuffer | null): Promise<Response> {
-    const headers = new Headers(request.headers);
+  async function deliver(sent: Sent): Promise<Reply> {
+    const { method, data: body } = sent;
+    const headers = new Headers(sent.headers.toJSON(true) as Record<string, string>);
+    if (body instanceof FormData) headers.delete("content-type");
     const token = headers.get("authorization") ?? "";
     if (userTokens.get(token) === "expired") headers.set("authorization", `${token}-expired`);
     else if (token.includes(".")) userTokens.set(token, "good");
-    const response = await fetch(request.url, { method: request.method, headers, body });
-    return new Response(await response.text(), response);
+
+    const response = await host.server.app.request(axios.getUri(sent), { method, headers, body });
+    const { status } = response;
+    return { status, headers: Object.fromEntries(response.headers), data: await response.text() };
   }
 
   function faultFor(subject: string | null): keyof typeof FAULT_WEIGHTS | null {
     if (subject) {
-      network.attempts.set(subject, (network.attempts.get(subject) ?? 0) + 1);
       if (poisonsNext) poisoned.add(subject);
       poisonsNext = false;
       if (poisoned.has(subject)) return "serverError";
@@ -60,13 +81,18 @@ export function createNetwork({ time, dice, scheduler, onFault }: NetworkParts):
     return dice.chance(network.faultRate) ? dice.weighted(FAULT_WEIGHTS) : null;
   }
 
-  async function carry(request: Request, answer: Answer): Promise<void> {
-    const body = request.body && (await request.arrayBuffer());
-    const fault = faultFor(await subjectOf(request, body));
+  async function carry(sent: Sent, leftMs: number, answer: Answer): Promise<void> {
+    const subject = await subjectOf(sent);
+    if (subject) network.attempts.push({ subject, atMs: time.now() });
+    if (sleptSince(leftMs)) return;
+    const fault = faultFor(subject);
     if (fault) onFault(fault);
-    const send = () => deliver(request, body);
+    const send = () => deliver(sent);
     const slowly = (io: () => Promise<unknown>) =>
-      travel(dice.between(SECOND_MS, LONGEST_DELAY_MS), io);
+      scheduler.later(
+        dice.between(SECOND_MS, LONGEST_DELAY_MS),
+        async () => sleptSince(leftMs) || io(),
+      );
 
     await match(fault)
       .with(null, async () => answer(await send()))
@@ -78,31 +104,32 @@ export function createNetwork({ time, dice, scheduler, onFault }: NetworkParts):
         slowly(send);
       })
       .with("slowRequest", () => slowly(async () => answer(await send())))
-      .with("slowResponse", () => send().then((response) => slowly(async () => answer(response))))
+      .with("slowResponse", () => send().then((reply) => slowly(async () => answer(reply))))
       .with("serverError", () => answer(problem(500, "internal")))
       .with("rateLimit", () => answer(problem(429, "rate_limited")))
-      .with("captivePortal", () => answer(new Response("<h1>Welcome to Guest Wi-Fi</h1>")))
-      .with("badGateway", () => answer(new Response("<h1>Bad Gateway</h1>", { status: 502 })))
+      .with("captivePortal", () => answer(page(200, "Welcome to Guest Wi-Fi")))
+      .with("badGateway", () => answer(page(502, "Bad Gateway")))
       .exhaustive();
   }
 
   /** No connection outlives a long sleep of the phones. */
-  function travel(ms: number, io: () => Promise<unknown>): void {
-    const leftMs = time.now();
-    scheduler.later(ms, async () => time.now() - leftMs <= LONGEST_DELAY_MS && io());
+  function sleptSince(leftMs: number): boolean {
+    return time.now() - leftMs > LONGEST_DELAY_MS;
   }
 
   const network: Network = {
-    carrier: (request) =>
+    adapter: (config) =>
       new Promise((resolve, reject) => {
-        const answer: Answer = (response) =>
-          response ? resolve(response) : reject(new TypeError("Network request failed"));
-        request.signal.addEventListener("abort", () => answer(null));
-        inFlight.add(request);
-        travel(dice.between(20, 400), () => carry(request, answer));
+        const answer: Answer = (reply) =>
+          reply
+            ? resolve({ ...reply, statusText: "", config })
+            : reject(new TypeError("Network request failed"));
+        config.signal?.addEventListener?.("abort", () => answer(null));
+        const leftMs = time.now();
+        scheduler.later(dice.between(20, 400), () => carry(config, leftMs, answer));
       }),
     faultRate: 0,
-    attempts: new Map(),
+    attempts: [],
     poisonNext: () => (poisonsNext = true),
     expireTokens: () => userTokens.forEach((_, token) => userTokens.set(token, "expired")),
     heal() {
@@ -111,25 +138,22 @@ export function createNetwork({ time, dice, scheduler, onFault }: NetworkParts):
       poisoned.clear();
     },
   };
-  // A request that has been collected no longer hears its abort signal.
-  const inFlight = new Set<Request>();
   return network;
 }
 
-/** Null cuts the connection. */
-type Answer = (response: Response | null) => void;
-
-export function problem(status: number, reason: string, details?: object): Response {
-  return Response.json({ reason, message: reason, details }, { status });
+function problem(status: number, reason: string): Reply {
+  return { status, headers: {}, data: { reason, message: reason } };
 }
 
-async function subjectOf(request: Request, body: ArrayBuffer | null): Promise<string | null> {
-  if (!body?.byteLength) return null;
-  const content = new Response(body, { headers: request.headers });
-  if (!request.url.endsWith("/media")) {
-    const { id, sequence } = await content.json();
-    return sequence ? id : null;
+function page(status: number, title: string): Reply {
+  return { status, headers: {}, data: `<h1>${title}</h1>` };
+}
+
+async function subjectOf({ data }: Sent): Promise<string | null> {
+  if (data instanceof FormData) {
+    const photo = (data as unknown as Map<string, Blob>).get("photo");
+    return hash("sha256", Buffer.from(await new Response(photo).arrayBuffer()));
   }
-  const form = (await content.formData()) as unknown as Map<string, Blob>;
-  return hash("sha256", Buffer.from(await new Response(form.get("photo")).arrayBuffer()));
+  const { id, sequence } = JSON.parse(data ?? "{}");
+  return sequence ? id : null;
 }

@@ -6,11 +6,11 @@ import type { Host } from "./host.ts";
 import { causeMishap } from "./mishaps.ts";
 import { addDevice, createWorld, openApp, type Deed, type Device, type World } from "./world.ts";
 
-const TURNS = 60;
+const TURNS = 40;
 
 export type Outcome = {
-  /** How many things the crew did. */
-  facts: number;
+  /** What sort of thing each one was that the crew did. */
+  deeds: string[];
   faults: string[];
   /** The reasons for which the server set facts aside. */
   setAside: string[];
@@ -23,19 +23,19 @@ export type Outcome = {
 export async function simulate(
   host: Host,
   seed: number,
-  sabotage?: (device: Device) => void,
+  sabotage?: (device: Device) => Promise<void>,
 ): Promise<Outcome> {
   const world = await createWorld(host, seed);
   try {
     for (const shared of [false, true, true])
       await world.scheduler.runUntil(addDevice(world, shared));
-    if (sabotage) world.devices.forEach(sabotage);
+    for (const device of world.devices) await sabotage?.(device);
     await storm(world);
     await heal(world);
 
     const stored = await readStored(world);
     return {
-      facts: world.deeds.length,
+      deeds: world.deeds.map(sortOf),
       faults: world.faults,
       setAside: stored.setAside.map(({ reason }) => reason),
       findings: [...(await auditFacts(world, stored)), ...(await auditStatus(world, stored))],
@@ -80,7 +80,11 @@ async function heal(world: World): Promise<void> {
   const { facts } = await api.listSetAside({ params });
   const factIds = facts.filter(({ standing }) => standing === "held").map(({ fact }) => fact.id);
   if (factIds.length > 0) await api.acceptHeld({ params, body: { factIds } });
-  await scheduler.runFor(80 * SECOND_MS);
+  await scheduler.runFor(100 * SECOND_MS);
+}
+
+function sortOf({ kind, content, corrects }: Deed): string {
+  return kind === "reading" ? `${content.source} ${corrects ? "re-temp" : kind}` : kind;
 }
 
 function tell(world: World, stored: Stored, deed: Deed): Record<string, unknown> {

@@ -38,8 +38,8 @@ export type Device = {
   phone: NodePhone;
   shared: boolean;
   unlinked: boolean;
-  /** Its clock was changed at some point, so its times may count as their times of arrival. */
-  clockChanged: boolean;
+  /** When its clock was last changed. */
+  clockChangedMs: number | null;
 };
 
 /** One thing that someone did on a phone, as they would tell it. */
@@ -58,6 +58,7 @@ export type Deed = {
   photoKey: string | null;
   /** The failed reading that it helps to correct. */
   corrects: Deed | null;
+  voided?: true;
 };
 
 export type World = {
@@ -106,7 +107,7 @@ export async function createWorld(host: Host, seed: number): Promise<World> {
     dice,
     time,
     scheduler,
-    network: createNetwork({ time, dice, scheduler, onFault: (name) => faults.push(name) }),
+    network: createNetwork({ host, time, dice, scheduler, onFault: (name) => faults.push(name) }),
     restaurant,
     slots: restaurant.setup.areas.flatMap(({ id }) =>
       dues.map((due) => ({ ...due, areaId: id, moved: false })),
@@ -143,10 +144,14 @@ export async function addDevice(world: World, shared: boolean): Promise<void> {
       intervalSeconds: 0,
     }),
   );
-  const ports = { bluetooth: createSimulatedBluetooth(thermometers) };
-  const phone = createNodePhone({ server: host.server, time, random: dice.random, ports });
-  phone.carrier = network.carrier;
-  const device = { id: "", phone, shared, unlinked: false, clockChanged: false };
+  const phone = createNodePhone({
+    server: host.server,
+    time,
+    random: dice.random,
+    adapter: network.adapter,
+    ports: { bluetooth: createSimulatedBluetooth(thermometers) },
+  });
+  const device = { id: "", phone, shared, unlinked: false, clockChangedMs: null };
   world.devices.push(device);
 
   const { auth, sync, thermometer } = await openApp(device);

@@ -98,8 +98,17 @@ export function sessionsBetween(
   return datesBetween(first, last).flatMap((date) => sessionsOn(setup, date));
 }
 
+/** A setup never changes, and every capture and every redraw of Home asks about the same days. */
+const lastAround = new WeakMap<Setup, { today: LocalDate; sessions: ScheduledSession[] }>();
+
 /** Those that someone could be working on at `at`. Tomorrow's first can open before midnight. */
 export function sessionsAround(setup: Setup, at: Instant): ScheduledSession[] {
   const today = localDateOf(at, setup.timezone);
-  return sessionsBetween(setup, daysAfter(today, -RECENT_DAYS), daysAfter(today, 1));
+  const last = lastAround.get(setup);
+  const sessions =
+    last?.today === today
+      ? last.sessions
+      : sessionsBetween(setup, daysAfter(today, -RECENT_DAYS), daysAfter(today, 1));
+  lastAround.set(setup, { today, sessions });
+  return [...sessions];
 }

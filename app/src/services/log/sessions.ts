@@ -1,6 +1,7 @@
 import {
   answersTo,
   extraSession,
+  msBetween,
   sessionsAround,
   sessionsOn,
   sessionState,
@@ -25,17 +26,21 @@ export function findSession(
   sessionId: string,
   now: Instant,
 ): Session | undefined {
-  const entry = log.find((one) => one.sessionId === sessionId);
+  const entry = log.findLast((one) => one.sessionId === sessionId);
   if (entry) return sessionOf(setup, entry);
   return sessionsAround(setup, now).find((session) => answersTo(session, sessionId));
 }
 
-/** The scheduled ones around `now`, soonest first, then any others that the log has work on. */
+/** The scheduled ones around `now`, soonest first, then any others with work on them, as started. */
 export function sessionStates(setup: Setup, log: readonly Entry[], now: Instant): SessionState[] {
-  const sessions: Session[] = sessionsAround(setup, now);
+  const scheduled = sessionsAround(setup, now);
+  const others: Session[] = [];
   for (const entry of new Map(log.map((one) => [one.sessionId, one])).values()) {
-    if (!sessions.some((session) => answersTo(session, entry.sessionId)))
-      sessions.push(sessionOf(setup, entry));
+    if (![...scheduled, ...others].some((session) => answersTo(session, entry.sessionId)))
+      others.push(sessionOf(setup, entry));
   }
-  return sessions.map((session) => sessionState(session, setup, log, now));
+  const stateOf = (session: Session) => sessionState(session, setup, log, now);
+  const byStart = (one: SessionState, other: SessionState) =>
+    msBetween(other.startedAt ?? now, one.startedAt ?? now);
+  return [...scheduled.map(stateOf), ...others.map(stateOf).sort(byStart)];
 }

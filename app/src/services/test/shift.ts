@@ -2,7 +2,9 @@ import { captureOn, readyPhone } from "@holdline/dev/node/index.ts";
 import { addPinCrew, givePin, openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { expect, onTestFinished } from "vitest";
 
-export { problem } from "@holdline/dev/simulation/network.ts";
+export function problem(status, reason, details?) {
+  return Response.json({ reason, message: reason, details }, { status });
+}
 
 export function eventually(read) {
   return expect.poll(read, { timeout: 30_000, interval: 20 });
