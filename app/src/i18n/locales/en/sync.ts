@@ -8,7 +8,7 @@ export const sync = {
   seeWhy: "See why, and what to do.",
   tryNow: "Try now",
   gotIt: "Got it",
-  progress: "{{sent}} of {{total}} sent",
+  progress: "Readings and updates sent: {{sent}} of {{total}}",
   more: "And {{more}} more",
   doing: {
     sending: "Sending now.",

@@ -10,7 +10,7 @@ export const sync: typeof en = {
   seeWhy: "Mira por qué y qué hacer.",
   tryNow: "Intentar ahora",
   gotIt: "Entendido",
-  progress: "Enviados: {{sent}} de {{total}}",
+  progress: "Lecturas y cambios enviados: {{sent}} de {{total}}",
   more: "Y {{more}} más",
   doing: {
     sending: "Enviando.",

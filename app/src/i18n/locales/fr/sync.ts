@@ -10,7 +10,7 @@ export const sync: typeof en = {
   seeWhy: "Voyez pourquoi, et que faire.",
   tryNow: "Essayer maintenant",
   gotIt: "Compris",
-  progress: "Envoi\u00a0: {{sent}} sur {{total}}",
+  progress: "Mesures et modifications envoyées\u00a0: {{sent}} sur {{total}}",
   more: "Et {{more}} de plus",
   doing: {
     sending: "Envoi en cours.",

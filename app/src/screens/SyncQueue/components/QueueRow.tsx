@@ -1,11 +1,13 @@
-import { photoKeyOf, type FactKind } from "@holdline/core";
+import { localDateOf, photoKeyOf, type FactKind } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { match, P } from "ts-pattern";
-import { Badge, Inline, Photo, Row, Stack, Text } from "#components/index.ts";
+import { Badge, Card, Divider, Inline, Photo, Row, Text } from "#components/index.ts";
 import type { IconName } from "#constants/icons.ts";
 import { useErrorText, useFormat } from "#contexts/LocaleProvider.tsx";
+import { useNow } from "#hooks/useNow.ts";
 import { usePhotoSource } from "#hooks/usePhotoSource.ts";
+import { dotted, momentText } from "#services/reports/wording.ts";
 import type { QueueItem } from "#services/sync/sync.ts";
 
 const ICONS: Record<FactKind, IconName> = {
@@ -28,18 +30,26 @@ export function QueueRow({ item }: { item: QueueItem }): ReactNode {
   const { fact, label, state } = item;
   const photo = usePhotoSource(photoKeyOf(fact));
   const isReading = fact.kind === "reading";
-  const subject = [!isReading && t(`kinds.${fact.kind}`), label.productName];
-  const context = [label.place?.areaName, label.authorName, format.dateTime(fact.at)];
+  const today = localDateOf(useNow(), format.timezone);
 
   return (
-    <Row
-      leading={<Photo source={photo} icon={ICONS[fact.kind]} />}
-      title={subject.filter(Boolean).join(" · ")}
-      caption={context.filter(Boolean).join(" · ")}
-      value={isReading ? format.temperature(fact.tempF) : undefined}
-    >
-      {state !== "waiting" && <Trouble item={item} state={state} />}
-    </Row>
+    <Card padding={0} gap={0}>
+      <Row
+        leading={<Photo source={photo} icon={ICONS[fact.kind]} />}
+        title={dotted([!isReading && t(`kinds.${fact.kind}`), label.productName])}
+        caption={dotted([label.place?.areaName, label.authorName])}
+        value={isReading ? format.temperature(fact.tempF) : undefined}
+        detail={momentText(fact.at, today, format)}
+      />
+      {state !== "waiting" && (
+        <>
+          <Divider />
+          <Card gap={4}>
+            <Trouble item={item} state={state} />
+          </Card>
+        </>
+      )}
+    </Card>
   );
 }
 
@@ -58,12 +68,12 @@ function Trouble({ item, state }: TroubleProps): ReactNode {
     .with(["held", P._], () => null)
     .exhaustive();
   return (
-    <Stack gap={4} grow>
+    <>
       <Inline>
         <Badge label={t(`states.${state}`)} tone={state === "refused" ? "danger" : "amber"} />
       </Inline>
       <Text variant="note">{why}</Text>
       {advice ? <Text variant="label">{advice}</Text> : null}
-    </Stack>
+    </>
   );
 }
