@@ -1,6 +1,6 @@
 import type { Instant, SignIn } from "@holdline/core";
 import type { Sql } from "#db/database.ts";
-import { changeShift } from "#features/alerts/shifts.ts";
+import { changeShift, endShiftAtSignOut } from "#features/alerts/shifts.ts";
 import { ApiError } from "#http/ApiError.ts";
 import type { UserCaller } from "#http/caller.ts";
 import { accountOf } from "./queries.ts";
@@ -94,9 +94,8 @@ export async function placeSignIn(sql: Sql, signInId: string, deviceId: string):
 }
 
 export async function signOut(sql: Sql, caller: UserCaller, now: Instant): Promise<void> {
-  const { signInId, userId, onlyRestaurantId } = caller;
-  await sql.run("delete from sign_ins where id = $1", [signInId]);
-  await changeShift(sql, { userId, restaurantId: onlyRestaurantId, onShift: false }, now);
+  await sql.run("delete from sign_ins where id = $1", [caller.signInId]);
+  await endShiftAtSignOut(sql, caller, now);
 }
 
 /** Shuts out whoever knew the old password, everywhere but in the sign-in that is `kept`. */

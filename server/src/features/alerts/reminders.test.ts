@@ -122,7 +122,7 @@ describe("a shift", () => {
     expect(await remindedAt(await signInAgain(crew))).toEqual([]);
   });
 
-  test.skip("outlasts a sign-out from a shared device while their own phone is signed in", async () => {
+  test("outlasts a sign-out from a shared device while their own phone is signed in", async () => {
     const { restaurant, crew } = await crewAt("11:00");
     const tablet = await linkDevice(restaurant);
     const pin = await givePin(restaurant, crew);
