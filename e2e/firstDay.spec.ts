@@ -27,7 +27,7 @@ test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00
   await fillIn(page, { "Area name": "Hot line" });
   await finishSheet(page);
   await tap("Add product");
-  await fillIn(page, { "Product name": "Chicken", Minimum: "135" });
+  await fillIn(page, { "Product name": "Chicken drumsticks", Minimum: "135" });
   await finishSheet(page);
   await tap("Set schedule");
   await fillIn(page, { "Time 1": "11:00" });
@@ -46,7 +46,7 @@ test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00
     await tap("Start session");
     await aimAt("poultry-leg");
     await capture(140);
-    await tap("Confirm Chicken");
+    await tap("Confirm Chicken drumsticks");
     await tap("Finish");
     await tap("Submit");
     await expect(area("Hot line")).toContainText("Done");

@@ -5,13 +5,13 @@ export const DEMO_FOODS = [
   { id: "poultry-leg", name: "Chicken drumsticks", holding: "hot" },
   { id: "french-fries", name: "French fries", holding: "hot" },
   { id: "hamburger", name: "Cheeseburgers", holding: "hot" },
-  { id: "pizza", name: "Pepperoni pizza", holding: "hot" },
+  { id: "pizza", name: "Pizza slices", holding: "hot" },
   { id: "bacon", name: "Bacon", holding: "hot" },
   { id: "tomato", name: "Tomatoes", holding: "chilled" },
-  { id: "leafy-green", name: "Romaine lettuce", holding: "chilled" },
+  { id: "leafy-green", name: "Bok choy", holding: "chilled" },
   { id: "cheese-wedge", name: "Swiss cheese", holding: "chilled" },
   { id: "strawberry", name: "Strawberries", holding: "chilled" },
-  { id: "cut-of-meat", name: "Beef steaks", holding: "frozen" },
+  { id: "cut-of-meat", name: "Raw steaks", holding: "frozen" },
   { id: "broccoli", name: "Broccoli", holding: "frozen" },
 ] as const satisfies { id: string; name: string; holding: Holding }[];
 

@@ -83,7 +83,7 @@ describe("on the first day", () => {
 });
 
 test("an area's only product is not offered for other food, an empty pan or the dark", async () => {
-  const kitchen = await kitchenSelling("Chicken");
+  const kitchen = await kitchenSelling("Chicken drumsticks");
   const sights = [
     photo("poultry-leg"),
     photo("bacon"),
@@ -91,10 +91,20 @@ test("an area's only product is not offered for other food, an empty pan or the 
     asFile(plain("black").jpeg()),
   ];
 
-  expect(await Promise.all(sights.map(kitchen.offered))).toEqual(["Chicken", null, null, null]);
-  await kitchen.teach("Chicken", photo("poultry-leg", 1));
-  await kitchen.learned("Chicken");
-  expect(await Promise.all(sights.map(kitchen.offered))).toEqual(["Chicken", null, null, null]);
+  expect(await Promise.all(sights.map(kitchen.offered))).toEqual([
+    "Chicken drumsticks",
+    null,
+    null,
+    null,
+  ]);
+  await kitchen.teach("Chicken drumsticks", photo("poultry-leg", 1));
+  await kitchen.learned("Chicken drumsticks");
+  expect(await Promise.all(sights.map(kitchen.offered))).toEqual([
+    "Chicken drumsticks",
+    null,
+    null,
+    null,
+  ]);
 });
 
 describe("photos", () => {

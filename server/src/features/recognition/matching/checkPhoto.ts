@@ -4,7 +4,7 @@ import type { Candidate } from "./cues.ts";
 import { rank } from "./rank.ts";
 
 /** The chances under which a photo plainly isn't food, or plainly isn't the product. */
-const PLAINLY_NOT = { food: 0.1, product: 0.002, productByName: 0.01 };
+const PLAINLY_NOT = { food: 0.1, product: 0.01 };
 
 export type PhotoVerdict = "plausible" | "other_food" | "no_food";
 
@@ -17,8 +17,7 @@ export function checkPhoto(look: Look, logged: Candidate, area: Candidate[]): Ph
   const [byName] = rank(look, [{ name, appearance: null }]);
   const ranking = rank(look, area);
   const own = ranking.find(({ product }) => product === logged);
-  const ruledOut =
-    own!.confidence < PLAINLY_NOT.product && byName!.confidence < PLAINLY_NOT.productByName;
+  const ruledOut = Math.max(own!.confidence, byName!.confidence) < PLAINLY_NOT.product;
 
   // A poor fit alone may only mean that a new product has an odd name.
   const wellKnown = (appearance?.profiles.length ?? 0) >= WELL_KNOWN_EXAMPLES;

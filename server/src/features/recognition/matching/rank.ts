@@ -2,20 +2,29 @@ import type { Look } from "../model/look.ts";
 import { sigmoid, softmax } from "../model/vectors.ts";
 import { cuesOf, type Candidate, type Cues } from "./cues.ts";
 
+export type Acquaintance = "byName" | "byExample";
+
 export type Calibration = {
   /** Weighs the products against each other. */
   which: Cues;
   /** Weighs a product against everything that isn't in the area, however few its products are. */
-  whether: Cues & { bias: number };
+  whether: Record<Acquaintance, Cues & { bias: number }>;
 };
 
 /** Fitted by `npm run bench -- calibration`; docs/recognition.md says on what. */
 export const CALIBRATION: Calibration = {
-  which: { nameFit: 85.2, share: 11.6, strangeness: -3.8, experience: -6.5 },
-  whether: { nameFit: 105.9, share: 7.3, strangeness: -3.4, experience: -3.2, bias: -8.5 },
+  which: { nameFit: 102.6, share: 14.5, strangeness: -1.6, experience: -7.4 },
+  whether: {
+    byName: { nameFit: 102.5, share: 0, strangeness: 0, experience: 0, bias: -8.9 },
+    byExample: { nameFit: 52.7, share: 8.6, strangeness: -2.2, experience: -3.9, bias: -4.7 },
+  },
 };
 
 export type Ranked<Product> = { product: Product; confidence: number };
+
+export function acquaintanceIn({ experience }: Cues): Acquaintance {
+  return experience === 0 ? "byName" : "byExample";
+}
 
 export function weigh(cues: Cues, weights: Cues): number {
   return (
@@ -37,7 +46,9 @@ export function rank<Product extends Candidate>(
 
   return products
     .map((product, place) => {
-      const againstStrangers = sigmoid(weigh(cues[place]!, whether) + whether.bias);
+      const own = cues[place]!;
+      const weights = whether[acquaintanceIn(own)];
+      const againstStrangers = sigmoid(weigh(own, weights) + weights.bias);
       // Some products, such as a sealed tub, never look much like food.
       const asFood = Math.min(1, look.foodChance / (product.appearance?.usualFoodChance ?? 1));
       return { product, confidence: amongProducts[place]! * againstStrangers * asFood };
