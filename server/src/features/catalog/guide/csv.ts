@@ -1,10 +1,13 @@
-import { isUtf8 } from "node:buffer";
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { ensureString } from "ensure-string";
 import { MAX_CATALOG_ITEMS } from "@holdline/core";
 import Papa from "papaparse";
 import { ApiError } from "#http/ApiError.ts";
 import { findHeader, HEADER_WITHIN_ROWS, type Table } from "./header.ts";
 import { rowError } from "./rowError.ts";
+
+// Node 20's own misreads œ, ’ and € in Windows-1252, which is what Excel's plain "CSV" is.
+Object.assign(globalThis, { TextDecoder });
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_CHARACTERS = 64_000;
@@ -21,11 +24,7 @@ function separatorOf(text: string): string {
 }
 
 export function readCsv(bytes: Buffer): Table {
-  // Excel's plain "CSV" is Windows-1252. A byte-order mark overrides either.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252").replace(
-    /\r\n?/g,
-    "\n",
-  );
+  const text = ensureString(bytes).replace(/\r\n?/g, "\n");
   if (text.includes("\0")) throw new ApiError("guide_unreadable");
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: separatorOf(text),
