@@ -1,4 +1,5 @@
 import assert from "node:assert";
+import { Socket } from "node:net";
 import pg from "pg";
 import type { Logger } from "pino";
 
@@ -29,13 +30,14 @@ types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
-const statementNames = new Map<string, string>();
+type Statement = { name: string; keys?: string[] };
+const statements = new Map<string, Statement>();
 
 /** Named statements are planned once per connection. So a text must never have a value in it. */
-function statementName(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+function statementOf(text: string): Statement {
+  const statement = statements.get(text) ?? { name: `statement_${statements.size}` };
+  statements.set(text, statement);
+  return statement;
 }
 
 function camelCase(column: string): string {
@@ -44,11 +46,11 @@ function camelCase(column: string): string {
 
 function sqlOver(client: () => pg.Pool | pg.PoolClient): Sql {
   const query = (text: string, values: unknown[] = []) =>
-    client().query({ name: statementName(text), text, values, rowMode: "array" });
+    client().query({ name: statementOf(text).name, text, values, rowMode: "array" });
 
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const result = await query(text, values);
-    const keys = result.fields.map((field) => camelCase(field.name));
+    const keys = (statementOf(text).keys ??= result.fields.map(({ name }) => camelCase(name)));
     return result.rows.map((row) => Object.fromEntries(keys.map((key, i) => [key, row[i]])) as Row);
   }
 
@@ -64,11 +66,19 @@ function sqlOver(client: () => pg.Pool | pg.PoolClient): Sql {
   };
 }
 
+/** pg corks its socket around each statement. Uncorking a tick later sends a burst as one packet. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function openDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     types,
     pipeline: true,
+    stream: () => new GatheringSocket(),
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
   });

@@ -5,5 +5,6 @@ import type { Fact } from "@holdline/core";
 export function digestOf(fact: Fact): string {
   const { clock, ...rest } = fact;
   const given = Object.entries({ ...rest, ...clock }).filter(([, value]) => value !== null);
-  return hash("sha256", JSON.stringify(given.sort()), "base64url");
+  given.sort(([one], [other]) => (one < other ? -1 : 1));
+  return hash("sha256", JSON.stringify(given), "base64url");
 }
