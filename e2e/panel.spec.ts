@@ -1,5 +1,6 @@
+import { DEMO_PEOPLE } from "@holdline/dev/demo/logins.ts";
 import { servePanel } from "@holdline/dev/panel/server.ts";
-import { openRestaurant } from "@holdline/dev/server/fixtures.ts";
+import { openRestaurant, signUp } from "@holdline/dev/server/fixtures.ts";
 import { serveWebBuild } from "@holdline/dev/web/serve.ts";
 import { expect, test } from "./support/index.ts";
 import { BEFORE_LUNCH } from "./support/kitchen.ts";
@@ -15,7 +16,9 @@ test("the dev panel works two phones apart, moves the clock, and resets", async 
   appUrl,
   page,
 }) => {
-  const { manager } = await openRestaurant(server);
+  const { manager } = await openRestaurant(server, {
+    manager: await signUp(server, DEMO_PEOPLE.manager),
+  });
   const secondOrigin = await serveWebBuild();
   let demo = 1;
   const panel = await servePanel({
@@ -36,9 +39,9 @@ test("the dev panel works two phones apart, moves the clock, and resets", async 
   await page.goto(panel.url);
   await signInOn(first, manager);
   await page.getByRole("switch", { name: "Second phone" }).click();
-  await signInOn(second, manager);
-
   await click("Phone 2");
+  await click(manager.name);
+
   await click("Disconnect");
   await expect(second.getByText("Thermometer disconnected")).toBeVisible();
   await expect(first.getByText("Thermometer connected")).toBeVisible();

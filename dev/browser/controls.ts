@@ -47,6 +47,8 @@ export type PhoneControls = {
   tapNotification(id: string): void;
   /** The next launch is the one that this tap caused. */
   tapNotificationWhileClosed(id: string): void;
+  /** Changes person without the typing, for the dev panel's demo logins. */
+  signInAs(login: { email: string; password: string }): Promise<void>;
   /** Goes straight to a screen, for the screenshot tour. Tests tap their way there. */
   openScreen(route: { name: string; params?: object }): void;
   /**

@@ -3,6 +3,7 @@ import { openDatabase } from "@holdline/app/src/platform/native/database.ts";
 import { system as realSystem } from "@holdline/app/src/platform/native/system.ts";
 import type { System } from "@holdline/app/src/platform/system.ts";
 import { navigationRef } from "@holdline/app/src/routes.ts";
+import { servicesFor } from "@holdline/app/src/services/index.ts";
 import { savePairing } from "@holdline/app/src/services/thermometer/pairing.ts";
 import { toInstant } from "@holdline/core";
 import { createStore } from "zustand/vanilla";
@@ -116,6 +117,11 @@ export async function createBrowserPhone(): Promise<{
       notifications.reportTap();
     },
     tapNotificationWhileClosed: notifications.tap,
+    async signInAs(login) {
+      const { auth } = await servicesFor(platform);
+      if (auth.store.getState().person) await auth.signOut();
+      await auth.signIn(login);
+    },
     openScreen(route) {
       if (!navigationRef.getRootState()?.routeNames.includes(route.name)) {
         throw new Error(`${route.name} can't be opened from here`);

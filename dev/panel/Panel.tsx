@@ -57,7 +57,7 @@ export function Panel({ session }: { session: DemoSession }): ReactNode {
             ) : (
               <Group title="Starting the phone…" />
             )}
-            <DemoSection />
+            <DemoSection phone={phone} />
             <ClockSection session={session} />
             {phone && <NotificationSection {...phone} timezone={session.timezone} />}
           </div>

@@ -12,7 +12,8 @@
   background: var(--surface-ground);
   accent-color: var(--ink-primary);
   font:
-    14px/20px system-ui,
+    14px/20px Roboto,
+    system-ui,
     sans-serif;
 }
 
@@ -139,6 +140,15 @@ code {
     aspect-ratio: 4 / 3;
     border-radius: 6px;
   }
+}
+
+button.link {
+  min-height: 0;
+  padding: 0;
+  color: var(--ink-primary);
+  background: none;
+  font: inherit;
+  text-decoration: underline;
 }
 
 .notice {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { DEMO_LOGINS } from "../../demo/logins.ts";
 import { Group } from "../components/controls.tsx";
-import { showOutcome } from "../phones.ts";
+import { showOutcome, type FramedPhone } from "../phones.ts";
 
 async function resetDemo(): Promise<void> {
   const response = await fetch("/reset", { method: "POST" });
@@ -9,7 +9,7 @@ async function resetDemo(): Promise<void> {
   location.reload();
 }
 
-export function DemoSection(): ReactNode {
+export function DemoSection({ phone }: { phone?: FramedPhone }): ReactNode {
   const [resetting, setResetting] = useState(false);
 
   function reset(): void {
@@ -19,12 +19,21 @@ export function DemoSection(): ReactNode {
   }
 
   return (
-    <Group title="Demo logins">
+    <Group title="Demo logins" note="Click a name to sign in">
       <dl>
         {DEMO_LOGINS.map(({ name, email, password, pin }) => (
           <div key={name}>
             <dt className="line">
-              {name}
+              {phone && email && password ? (
+                <button
+                  className="link"
+                  onClick={() => phone.act(phone.controls.signInAs({ email, password }))}
+                >
+                  {name}
+                </button>
+              ) : (
+                name
+              )}
               {pin && (
                 <small>
                   PIN <code>{pin}</code>
