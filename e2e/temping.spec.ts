@@ -81,7 +81,7 @@ test("with nothing due, an extra check takes any product of a long list", async 
   await phone.signIn(restaurant.manager);
 
   await tap("Start session");
-  await expect(text(/Next: Hot line, 3:00\sPM/)).toBeVisible();
+  await expect(text(/Next: Hot line · 3:00\sPM/)).toBeVisible();
   await tap("Hot line Extra check");
   await capture(150);
   await phone.page.getByRole("searchbox").fill("jalapeno");

@@ -45,7 +45,12 @@ export function MainTabs(): ReactNode {
           tabBarInactiveTintColor: ink.muted,
           tabBarLabelPosition: "below-icon",
           tabBarLabelStyle: [TYPE.caption, { fontFamily: "System" }],
-          tabBarBadgeStyle: { color: ink.inverse },
+          tabBarBadgeStyle: {
+            color: ink.inverse,
+            fontFamily: "System",
+            fontSize: 12,
+            fontWeight: "700",
+          },
           tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingTop: 4 },
           tabBarIcon: ({ focused }) => (
             <View style={[styles.marker, focused && { backgroundColor: tint.primary }]}>

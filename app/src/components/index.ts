@@ -39,4 +39,5 @@ export { ConfirmSheet } from "./sheets/ConfirmSheet.tsx";
 export { Sheet } from "./sheets/Sheet.tsx";
 export { useSheets } from "./sheets/useSheets.ts";
 export { CodeCard } from "./typography/CodeCard.tsx";
+export { Degrees } from "./typography/Degrees.tsx";
 export { Text } from "./typography/Text.tsx";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import type { IconName } from "#constants/icons.ts";
 import { GUTTER, RADIUS, TOUCH, type Tone } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
@@ -17,6 +17,8 @@ export type Action = {
 };
 
 type ButtonProps = Action & {
+  /** Under the label: what it will act on. */
+  caption?: string;
   variant?: "filled" | "tinted" | "plain";
   tone?: Tone;
   compact?: boolean;
@@ -30,6 +32,7 @@ export function Button({
   busy,
   disabled,
   onPress,
+  caption,
   variant = "filled",
   tone = "primary",
   compact,
@@ -41,6 +44,8 @@ export function Button({
   return (
     <Pressable
       role="button"
+      aria-label={label}
+      accessibilityHint={caption}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -56,9 +61,20 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={ink[labelTone]} />}
       {!busy && icon && <Icon name={icon} tone={labelTone} size={20} />}
-      <Text variant={compact ? "label" : "strong"} tone={labelTone} align="center">
-        {label}
-      </Text>
+      <View style={styles.words}>
+        <Text
+          variant={compact ? "label" : "strong"}
+          tone={labelTone}
+          align={caption ? "left" : "center"}
+        >
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="caption" tone={labelTone}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
     </Pressable>
   );
 }
@@ -76,4 +92,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH.min, minWidth: TOUCH.min, paddingHorizontal: 12 },
   grow: { flex: 1 },
+  words: { flexShrink: 1 },
 });

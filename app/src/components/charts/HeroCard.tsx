@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import type { Tone } from "#constants/theme.ts";
+import { useTranslation } from "react-i18next";
 import { Card, Divider } from "../layout/Card.tsx";
 import { Inline, Stack } from "../layout/Stack.tsx";
+import { Icon } from "../media/Icon.tsx";
 import { Text } from "../typography/Text.tsx";
 import { ProgressRing } from "./Progress.tsx";
 
@@ -10,9 +11,8 @@ type HeroCardProps = {
   value: number;
   target: number;
   caption?: string;
-  tone?: Tone;
-  /** Inside the ring. */
-  centre: ReactNode;
+  /** Inside the ring, which shows a tick once nothing is left. */
+  toGo: number;
   /** A few `Figure`s. */
   children: ReactNode;
 };
@@ -23,10 +23,10 @@ export function HeroCard({
   value,
   target,
   caption,
-  tone,
-  centre,
+  toGo,
   children,
 }: HeroCardProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
       <Inline gap={12}>
@@ -44,8 +44,19 @@ export function HeroCard({
           </Inline>
           {caption ? <Text variant="note">{caption}</Text> : null}
         </Stack>
-        <ProgressRing value={target === 0 ? 0 : value / target} label={title} tone={tone}>
-          {centre}
+        <ProgressRing value={target === 0 ? 0 : value / target} label={title}>
+          {toGo === 0 && value > 0 ? (
+            <Icon name="check-bold" tone="primary" size={32} />
+          ) : (
+            <>
+              <Text variant="title" tabular>
+                {toGo}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {t("toGo")}
+              </Text>
+            </>
+          )}
         </ProgressRing>
       </Inline>
       <Divider />

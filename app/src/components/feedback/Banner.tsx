@@ -43,7 +43,8 @@ export function Banner({
               <Button
                 key={action.label}
                 {...action}
-                tone={tone}
+                // Amber that is dark enough to carry a label is brown.
+                tone={tone === "amber" ? "primary" : tone}
                 variant={index === 0 ? "filled" : "plain"}
                 compact
                 grow

@@ -24,6 +24,7 @@ const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 const KINDS = {
   text: {},
   multiline: { multiline: true },
+  message: { multiline: true },
   name: { autoCapitalize: "words", autoCorrect: false },
   email: { ...VERBATIM, inputMode: "email", autoComplete: "email" },
   password: { ...VERBATIM, autoComplete: "current-password" },
@@ -111,7 +112,12 @@ export function Input({
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, kind === "multiline" && styles.multiline, { color: ink.text }]}
+        style={[
+          styles.input,
+          "multiline" in KINDS[kind] && styles.growing,
+          kind === "multiline" && styles.roomy,
+          { color: ink.text },
+        ]}
       />
       {unit ? (
         <Text variant="strong" tone="muted">
@@ -186,7 +192,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  multiline: { minHeight: 2 * TOUCH.min, paddingVertical: 12, textAlignVertical: "top" },
+  growing: { maxHeight: 3 * TOUCH.min, paddingVertical: 12, textAlignVertical: "top" },
+  roomy: { minHeight: 2 * TOUCH.min },
   button: {
     width: TOUCH.min,
     height: TOUCH.min,

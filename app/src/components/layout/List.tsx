@@ -52,5 +52,5 @@ export function List<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+  content: { padding: GUTTER, paddingTop: 4 },
 });

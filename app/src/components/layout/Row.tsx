@@ -11,6 +11,8 @@ import { Inline, Stack } from "./Stack.tsx";
 type RowProps = {
   icon?: IconName;
   tone?: Tone;
+  /** Washes the whole row in its tone, for what can't wait. */
+  urgent?: boolean;
   /** In the icon tile's place, such as a photo. */
   leading?: ReactNode;
   title: string;
@@ -30,6 +32,7 @@ type RowProps = {
 export function Row({
   icon,
   tone,
+  urgent,
   leading,
   title,
   caption,
@@ -41,7 +44,7 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactNode {
-  const { surface } = useTheme();
+  const { surface, tint } = useTheme();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -74,7 +77,7 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.card, { backgroundColor: surface.card }]}>
+    <View style={[styles.card, { backgroundColor: urgent && tone ? tint[tone] : surface.card }]}>
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} style={pressable(styles.body)}>
           {content}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, GUTTER, MAX_CONTENT_WIDTH } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { Header, type HeaderProps } from "../navigation/Header.tsx";
+import { Fade } from "./Fade.tsx";
 import { usePullToRefresh } from "./usePullToRefresh.ts";
 
 type ScreenProps = HeaderProps & {
@@ -55,7 +56,12 @@ export function Screen({
         ) : (
           <View style={[styles.fill, body === "fixed" && styles.content]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {body !== "fixed" && <Fade />}
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -66,5 +72,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   toolbar: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
   content: { flexGrow: 1, gap: CARD_GAP, padding: GUTTER, paddingTop: 4 },
-  footer: { gap: 8, padding: GUTTER, paddingTop: 8 },
+  footer: { gap: 8, padding: GUTTER, paddingTop: 4 },
 });

@@ -1,6 +1,5 @@
-import { MINUTE_MS, type ListedDevice } from "@holdline/core";
+import type { ListedDevice } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -18,6 +17,7 @@ import {
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth, useRestaurantId } from "#hooks/useAuth.ts";
+import { useDevices } from "#hooks/useDevices.ts";
 import { IDLE_MS } from "#hooks/useIdleLock.ts";
 import { PinForm, useTeam } from "#screens/Team/index.ts";
 import { DeviceNameForm } from "./components/DeviceNameForm.tsx";
@@ -34,15 +34,7 @@ export function DevicesScreen(): ReactNode {
   const members = useTeam().data?.members;
   const sheets = useSheets<"link" | "pin" | "edit" | "unlink">();
   const [chosen, setChosen] = useState<ListedDevice | null>(null);
-  const devices = useQuery({
-    queryKey: ["devices", id],
-    queryFn: () => api.listDevices({ params: { id } }),
-    select: (answer) => ({
-      shared: answer.devices.filter(({ linkedAt }) => linkedAt !== null),
-      personal: answer.devices.filter(({ linkedAt }) => linkedAt === null),
-    }),
-    refetchInterval: MINUTE_MS,
-  });
+  const devices = useDevices();
 
   const me = members?.find(({ userId }) => userId === person?.id);
   const linkedHere = link?.restaurantId === id;
@@ -77,7 +69,7 @@ export function DevicesScreen(): ReactNode {
           tone="cold"
           icon="account-group-outline"
           title={t("devices.crewPins")}
-          onPress={() => navigation.navigate("Team")}
+          onPress={() => navigation.navigate("Team", undefined, { pop: true })}
         />
       )}
       <QueryView query={devices}>

@@ -38,7 +38,7 @@ export function boardOf(setup: Setup, sessions: SessionState[], now: Instant): B
   const areas = setup.areas
     .map((area) => areaDayOf(area, recent, now, today))
     .filter(({ area, pressing, others }) => area.active || pressing.length + others.length > 0)
-    .sort((one, other) => Number(other.pressing.length > 0) - Number(one.pressing.length > 0));
+    .sort((one, other) => Number(hasWork(other)) - Number(hasWork(one)));
 
   const scheduled = recent.filter(({ session }) => session.dueAt && session.date === today);
   const count = (...statuses: SessionState["status"][]) =>
@@ -58,6 +58,10 @@ export function boardOf(setup: Setup, sessions: SessionState[], now: Instant): B
       now,
     ),
   };
+}
+
+export function hasWork({ pressing }: AreaDay): boolean {
+  return pressing.length > 0;
 }
 
 function areaDayOf(area: Area, sessions: SessionState[], now: Instant, today: string): AreaDay {

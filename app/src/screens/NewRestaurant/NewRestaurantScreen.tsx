@@ -2,7 +2,14 @@ import { endpoints } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Screen, Sheet, SubmitButton, useSchemaForm } from "#components/index.ts";
+import {
+  Button,
+  Screen,
+  Sheet,
+  SubmitButton,
+  useSchemaForm,
+  type IconButtonProps,
+} from "#components/index.ts";
 import { useAuth } from "#hooks/useAuth.ts";
 import { SignOut } from "#screens/Settings/index.ts";
 import { TimezoneField } from "#screens/Setup/index.ts";
@@ -12,7 +19,7 @@ import { PresetForm, type RestaurantBasics } from "./components/PresetForm.tsx";
 const schema = endpoints.createRestaurant.body.pick({ name: true, role: true, timezone: true });
 
 export function NewRestaurantScreen(): ReactNode {
-  const { t } = useTranslation("setup");
+  const { t } = useTranslation(["setup", "account"]);
   const navigation = useNavigation();
   const isFirst = useAuth().memberships.length === 0;
   const [basics, setBasics] = useState<RestaurantBasics | null>(null);
@@ -27,6 +34,12 @@ export function NewRestaurantScreen(): ReactNode {
     onSubmit: setBasics,
   });
 
+  // Settings, where Support is kept, opens only inside a restaurant.
+  const support: IconButtonProps = {
+    icon: "lifebuoy",
+    label: t("account:settings.support"),
+    onPress: () => navigation.navigate("Support"),
+  };
   const footer = (
     <>
       <SubmitButton form={form} label={t("create.next")} />
@@ -41,7 +54,12 @@ export function NewRestaurantScreen(): ReactNode {
   return (
     <SignOut>
       {(signOut) => (
-        <Screen title={t("create.title")} right={isFirst ? signOut : null} footer={footer}>
+        <Screen
+          title={t("create.title")}
+          left={isFirst ? support : undefined}
+          right={isFirst ? signOut : null}
+          footer={footer}
+        >
           <form.AppField name="name">
             {(field) => <field.Text label={t("restaurant.name")} kind="name" />}
           </form.AppField>

@@ -19,6 +19,7 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
 import type { ScreenProps } from "#routes.ts";
 import { InviteForm } from "./components/InviteForm.tsx";
+import { NoDeviceNotice } from "./components/NoDeviceNotice.tsx";
 import { PinForm } from "./components/PinForm.tsx";
 import { RoleForm } from "./components/RoleForm.tsx";
 import { useTeam, useTeamEdit } from "./hooks/useTeam.ts";
@@ -76,6 +77,7 @@ export function TeamScreen({ route }: ScreenProps<TeamParams>): ReactNode {
       <QueryView query={team}>
         {({ members, invites, invitableRoles }) => (
           <>
+            {givesPins && members.some(({ hasPin }) => hasPin) && <NoDeviceNotice />}
             {members.map(rowOf)}
             {invites.length > 0 && (
               <Section title={t("invite.open")}>

@@ -89,6 +89,7 @@ export const common = {
     notLoaded: "This didn’t load",
     unexpected: "Something went wrong. Try again.",
   },
+  toGo: "to go",
   copied: "Copied",
   timezone: {
     search: "City or country",

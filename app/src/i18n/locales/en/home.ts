@@ -5,14 +5,12 @@ export const home = {
   switchPerson: "Switch person",
   today: {
     title: "Sessions done today",
-    toGo: "to go",
-    onTime: "{{percent}} on time",
+    onTime: "{{percent}} on time so far",
     due: "Due",
     overdue: "Overdue",
     completed: "Completed",
   },
   extra: "Extra",
-  attention: "Needs action",
   products_one: "{{count}} product",
   products_other: "{{count}} products",
   thermometer: {
@@ -27,10 +25,14 @@ export const home = {
     noneToday: "Nothing due today",
     addProducts: "Add products",
   },
+  noCrew: {
+    title: "Add your crew",
+    text: "Give them PINs for a shared device, or invite them on their own phones.",
+  },
   closed: "Closed today. Nothing is due.",
   nothingDue: {
     title: "Nothing is due now",
-    next: "Next: {{area}}, {{when}}",
+    next: "Next: {{session}}",
     text: "You can still do an extra check. It’s logged, but doesn’t count toward compliance.",
   },
   empty: {

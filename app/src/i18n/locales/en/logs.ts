@@ -9,7 +9,8 @@ export const logs = {
   empty: "No readings on this day",
   emptyToday: "No readings yet today",
   emptyText: "Readings show here as they’re taken. You can also pick another day or area.",
-  offline: "No connection. Readings from other devices may be missing.",
+  offline: "Not up to date. Readings from other devices may be missing.",
+  noReadings: "No readings",
   refusedTitle: "Rejected, but out of range",
   refusedText: "These don’t count as readings. The food still needed an outcome.",
   marks: {

@@ -91,6 +91,7 @@ export const common: typeof en = {
     notLoaded: "No se pudo cargar",
     unexpected: "Algo salió mal. Inténtalo de nuevo.",
   },
+  toGo: "por hacer",
   copied: "Copiado",
   timezone: {
     search: "Ciudad o país",

@@ -7,14 +7,12 @@ export const home: typeof en = {
   switchPerson: "Cambiar de persona",
   today: {
     title: "Controles hechos hoy",
-    toGo: "por hacer",
-    onTime: "{{percent}} a tiempo",
+    onTime: "{{percent}} a tiempo por ahora",
     due: "Pendientes",
     overdue: "Vencidos",
     completed: "Hechos",
   },
   extra: "Extra",
-  attention: "Requiere acción",
   products_one: "{{count}} producto",
   products_other: "{{count}} productos",
   thermometer: {
@@ -29,10 +27,14 @@ export const home: typeof en = {
     noneToday: "Nada previsto hoy",
     addProducts: "Añadir productos",
   },
+  noCrew: {
+    title: "Añade a tu equipo",
+    text: "Dales un PIN para un dispositivo compartido o invítalos en sus teléfonos.",
+  },
   closed: "Hoy está cerrado. No hay controles previstos.",
   nothingDue: {
     title: "Nada pendiente ahora",
-    next: "Siguiente: {{area}}, {{when}}",
+    next: "Siguiente: {{session}}",
     text: "Puedes hacer un control extra. Queda registrado, pero no cuenta para el cumplimiento.",
   },
   empty: {

@@ -12,7 +12,8 @@ export const logs: typeof en = {
   emptyToday: "Todavía no hay lecturas hoy",
   emptyText:
     "Las lecturas aparecen aquí según se toman. También puedes elegir otro día u otra área.",
-  offline: "Sin conexión. Pueden faltar lecturas de otros dispositivos.",
+  offline: "Sin actualizar. Pueden faltar lecturas de otros dispositivos.",
+  noReadings: "Sin lecturas",
   refusedTitle: "Rechazadas, pero fuera de rango",
   refusedText: "No cuentan como lecturas. Aun así, había que resolver qué hacer con el alimento.",
   marks: {

@@ -91,6 +91,7 @@ export const common: typeof en = {
     notLoaded: "Le chargement a échoué",
     unexpected: "Une erreur est survenue. Réessayez.",
   },
+  toGo: "à faire",
   copied: "Copié",
   timezone: {
     search: "Ville ou pays",

@@ -7,14 +7,12 @@ export const home: typeof en = {
   switchPerson: "Changer de personne",
   today: {
     title: "Contrôles faits aujourd’hui",
-    toGo: "à faire",
-    onTime: "{{percent}} à l’heure",
+    onTime: "{{percent}} à l’heure jusqu’ici",
     due: "À faire",
     overdue: "En retard",
     completed: "Terminés",
   },
   extra: "En plus",
-  attention: "À traiter",
   products_one: "{{count}} produit",
   products_other: "{{count}} produits",
   thermometer: {
@@ -29,10 +27,14 @@ export const home: typeof en = {
     noneToday: "Rien de prévu aujourd’hui",
     addProducts: "Ajouter des produits",
   },
+  noCrew: {
+    title: "Ajoutez votre équipe",
+    text: "Donnez-leur un code PIN pour un appareil partagé, ou invitez-les sur leur téléphone.",
+  },
   closed: "Fermé aujourd’hui. Aucun contrôle n’est prévu.",
   nothingDue: {
     title: "Rien à faire pour l’instant",
-    next: "Prochain\u00a0: {{area}}, {{when}}",
+    next: "Prochain\u00a0: {{session}}",
     text: "Vous pouvez faire un contrôle en plus. Il est enregistré, mais ne compte pas dans la conformité.",
   },
   empty: {

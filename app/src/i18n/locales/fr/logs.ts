@@ -12,7 +12,8 @@ export const logs: typeof en = {
   emptyToday: "Pas encore de mesure aujourd’hui",
   emptyText:
     "Les mesures s’affichent ici dès qu’elles sont prises. Vous pouvez aussi changer de jour ou de zone.",
-  offline: "Pas de connexion. Il peut manquer des mesures d’autres appareils.",
+  offline: "Pas à jour. Il peut manquer des mesures d’autres appareils.",
+  noReadings: "Aucune mesure",
   refusedTitle: "Rejetées, mais hors limites",
   refusedText: "Elles ne comptent pas comme mesures. Il fallait tout de même traiter l’aliment.",
   marks: {

@@ -1,9 +1,9 @@
-import { msBetween, SECOND_MS, type Correction } from "@holdline/core";
+import { isUnresolved, msBetween, SECOND_MS, type Correction } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
-import { Badge, Row } from "#components/index.ts";
+import { Badge, Row, Text } from "#components/index.ts";
 import type { Emblem } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useMay } from "#hooks/useAuth.ts";
@@ -44,16 +44,24 @@ export function CorrectionRow({ correction, areaName }: CorrectionRowProps): Rea
     }))
     .exhaustive();
 
+  const urgent = isUnresolved(correction);
   const facts = [format.temperature(reading.tempF, reading.limits), format.time(reading.at)];
   return (
     <Row
       icon={icon}
       tone={tone}
+      urgent={urgent}
       title={reading.productName}
       caption={dotted([areaName, ...facts])}
       onPress={() => navigation.navigate(destination, { readingId: reading.id })}
     >
-      <Badge label={label} tone={tone} />
+      {urgent ? (
+        <Text variant="strong" tone={tone} tabular>
+          {label}
+        </Text>
+      ) : (
+        <Badge label={label} tone={tone} />
+      )}
     </Row>
   );
 }

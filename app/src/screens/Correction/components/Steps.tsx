@@ -10,7 +10,6 @@ import { useStepTexts } from "../hooks/useStepTexts.ts";
 
 type StepsProps = {
   correction: Correction;
-
   onPhoto(stepIndex: number): void;
 };
 

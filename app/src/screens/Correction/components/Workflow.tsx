@@ -22,7 +22,7 @@ type WorkflowProps = {
 export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps): ReactNode {
   const { t } = useTranslation("correction");
   const format = useFormat();
-
+  const navigation = useNavigation();
   const { reading, retemps, outcome, closedAt } = correction;
   const saving = retemps.find(
     (retemp) => outcome === "resolved" && [retemp.at, retemp.receivedAt].includes(closedAt),
@@ -42,11 +42,15 @@ export function Workflow({ correction, now, onRetemp, onPhoto }: WorkflowProps):
         correction={correction}
         readings={saving ? [reading, ...retemps.slice(0, retemps.indexOf(saving))] : retemps}
       />
-      <Steps
-        correction={correction}
-
-        onPhoto={onPhoto}
-      />
+      <Steps correction={correction} onPhoto={onPhoto} />
+      {isUnresolved(correction) && (
+        <Button
+          label={t("carryOn")}
+          icon="arrow-left"
+          variant="tinted"
+          onPress={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }
@@ -84,29 +88,26 @@ function Actions({
   return (
     <>
       {isUnresolved(correction) ? (
-        <>
-          <Button label={t("carryOn")} variant="plain" compact onPress={navigation.goBack} />
-          <Inline align="stretch">
+        <Inline align="stretch">
+          <Button
+            label={t("discard.action")}
+            icon="delete-outline"
+            tone="danger"
+            variant={discardLeads ? "filled" : "tinted"}
+            grow
+            onPress={() => setAsking(true)}
+          />
+          {nextAttempt && (
             <Button
-              label={t("discard.action")}
-              icon="delete-outline"
-              tone="danger"
-              variant={discardLeads ? "filled" : "tinted"}
+              label={t("retemp.action")}
+              icon="thermometer"
+              variant={discardLeads ? "tinted" : "filled"}
+              disabled={asksAboutBatch}
               grow
-              onPress={() => setAsking(true)}
+              onPress={onRetemp}
             />
-            {nextAttempt && (
-              <Button
-                label={t("retemp.action")}
-                icon="thermometer"
-                variant={discardLeads ? "tinted" : "filled"}
-                disabled={asksAboutBatch}
-                grow
-                onPress={onRetemp}
-              />
-            )}
-          </Inline>
-        </>
+          )}
+        </Inline>
       ) : (
         <Button label={t("continue")} onPress={navigation.goBack} />
       )}

@@ -59,13 +59,13 @@ export function SessionTiles({ states, now }: { states: SessionState[]; now: Ins
   return (
     <View style={styles.tiles}>
       {states.map((state) => (
-        <Tile key={state.session.id} state={state} now={now} />
+        <Tile key={state.session.id} state={state} now={now} alone={states.length === 1} />
       ))}
     </View>
   );
 }
 
-function Tile({ state, now }: SessionProps): ReactNode {
+function Tile({ state, now, alone }: SessionProps & { alone: boolean }): ReactNode {
   const { t } = useTranslation(["temping", "home"]);
   const { surface } = useTheme();
   const format = useFormat();
@@ -79,7 +79,7 @@ function Tile({ state, now }: SessionProps): ReactNode {
       <Pressable
         role="button"
         onPress={() => open(state)}
-        style={pressable([styles.tile, { backgroundColor: surface.ground }])}
+        style={pressable([styles.tile, alone && styles.alone, { backgroundColor: surface.ground }])}
       >
         <Text variant="label" tabular>
           {format.time(session.dueAt ?? startedAt ?? now)}
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   },
   countdown: { maxWidth: "40%", marginLeft: -16 },
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
-  cell: { width: "33.33%", padding: 4 },
+  cell: { flexGrow: 1, flexBasis: "33.33%", padding: 4 },
   tile: {
     flexGrow: 1,
     alignItems: "center",
@@ -120,4 +120,5 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.md,
   },
+  alone: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 12 },
 });

@@ -5,6 +5,7 @@ import { Button, Row, Sheet, Text } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useSetup } from "#hooks/useLog.ts";
 import { useSessionWords } from "#screens/Temping/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import type { Board } from "../board.ts";
 import { useExtraCheck, useOpenSession } from "../hooks/useOpenSession.ts";
 
@@ -22,15 +23,13 @@ export function StartButton({ board, now }: { board: Board; now: Instant }): Rea
   );
 
   const describe = (state: SessionState) =>
-    t("nothingDue.next", {
-      area: findArea(setup, state.session.areaId)?.name,
-      when: words.name(state),
-    });
+    dotted([findArea(setup, state.session.areaId)?.name, words.name(state)]);
 
   return (
     <>
       <Button
         label={t(first && first.progress.done > 0 ? "resume" : "start")}
+        caption={first ? describe(first) : undefined}
         icon="play"
         variant={first ? "filled" : "tinted"}
         disabled={!first && stocked.length === 0}
@@ -39,7 +38,7 @@ export function StartButton({ board, now }: { board: Board; now: Instant }): Rea
       <Sheet
         open={offering}
         title={t("nothingDue.title")}
-        caption={upcoming ? describe(upcoming) : undefined}
+        caption={upcoming ? t("nothingDue.next", { session: describe(upcoming) }) : undefined}
         onClose={() => setOffering(false)}
       >
         <Text>{t("nothingDue.text")}</Text>

@@ -10,7 +10,7 @@ import { isBatteryLow, type ThermometerState } from "#services/thermometer/index
 const EMBLEMS: Record<ThermometerState["status"], Partial<Emblem>> = {
   unpaired: { icon: "thermometer-plus", tone: "amber" },
   connecting: { icon: "bluetooth-transfer" },
-  connected: { icon: "thermometer-bluetooth" },
+  connected: { icon: "thermometer-bluetooth", tone: "primary" },
   disconnected: { icon: "thermometer-off", tone: "danger" },
 };
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Figure, HeroCard, Icon, Text } from "#components/index.ts";
+import { Figure, HeroCard } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import type { Board } from "../board.ts";
 
@@ -18,20 +18,7 @@ export function Today({ board: { counts, compliance } }: { board: Board }): Reac
       caption={
         percent === null ? undefined : t("today.onTime", { percent: format.percent(percent) })
       }
-      centre={
-        completed === total ? (
-          <Icon name="check-bold" tone="primary" size={32} />
-        ) : (
-          <>
-            <Text variant="title" tabular>
-              {total - completed}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {t("today.toGo")}
-            </Text>
-          </>
-        )
-      }
+      toGo={total - completed}
     >
       <Figure label={t("today.due")} value={due} tone="amber" />
       <Figure label={t("today.overdue")} value={overdue} tone="danger" />

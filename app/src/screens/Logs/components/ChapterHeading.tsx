@@ -1,5 +1,6 @@
 import { findArea } from "@holdline/core";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Icon, Inline, Text } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
@@ -10,9 +11,13 @@ import { STANDING_TONES, standingOf } from "#services/reports/marks.ts";
 import { dotted, historyText, slotText, standingText } from "#services/reports/wording.ts";
 
 export function ChapterHeading({ chapter }: { chapter: Chapter }): ReactNode {
+  const { t } = useTranslation("logs");
   const format = useFormat();
   const area = findArea(useSetup(), chapter.areaId);
-  const history = historyText(chapter, format);
+  const history = dotted([
+    chapter.readings.length === 0 && t("noReadings"),
+    historyText(chapter, format),
+  ]);
   return (
     <View style={styles.heading}>
       <Inline gap={4} justify="between" wrap>

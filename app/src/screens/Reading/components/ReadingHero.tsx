@@ -1,15 +1,13 @@
 import type { LoggedReading } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Inline, Photo, Stack, Text, VerdictBadge } from "#components/index.ts";
-import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { Card, Degrees, Inline, Photo, Stack, VerdictBadge } from "#components/index.ts";
 import { usePhotoSource } from "#hooks/usePhotoSource.ts";
 import { MarkBadges } from "#screens/Logs/index.ts";
 import { marksOf, toneOf } from "#services/reports/marks.ts";
 
 export function ReadingHero({ reading }: { reading: LoggedReading }): ReactNode {
   const { t } = useTranslation("logs");
-  const format = useFormat();
   const source = usePhotoSource(reading.photoKey);
   return (
     <Card padding={0} gap={0}>
@@ -21,9 +19,12 @@ export function ReadingHero({ reading }: { reading: LoggedReading }): ReactNode 
         />
       )}
       <Stack padding={16} gap={4} align="center">
-        <Text variant="temperature" tone={toneOf(reading)} struck={reading.voided !== null}>
-          {format.temperature(reading.tempF, reading.limits)}
-        </Text>
+        <Degrees
+          tempF={reading.tempF}
+          limits={reading.limits}
+          tone={toneOf(reading)}
+          struck={reading.voided !== null}
+        />
         <Inline gap={4} justify="center" wrap>
           <VerdictBadge inRange={reading.inRange} />
           <MarkBadges marks={marksOf(reading).filter((mark) => mark !== "outOfRange")} />

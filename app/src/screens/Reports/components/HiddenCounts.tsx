@@ -2,44 +2,62 @@ import { EXCEPTION_KINDS, type ExceptionCounts } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Text } from "#components/index.ts";
-import type { Tone } from "#constants/theme.ts";
+import { Card, IconTile, Inline, Stack, Text } from "#components/index.ts";
+import type { Emblem } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 
-const TONES: Record<keyof ExceptionCounts, Tone> = {
-  manual: "amber",
-  outOfRange: "danger",
-  voided: "amber",
-  offLine: "amber",
-  unconfirmedDiscards: "danger",
-  onTimeByDeviceClock: "amber",
-  heldUpByRetemp: "hot",
-  refused: "danger",
+type Kind = keyof ExceptionCounts;
+
+const EMBLEMS: Record<Kind, Emblem> = {
+  manual: { icon: "pencil", tone: "amber" },
+  outOfRange: { icon: "alert", tone: "danger" },
+  voided: { icon: "cancel", tone: "amber" },
+  offLine: { icon: "food-off-outline", tone: "amber" },
+  unconfirmedDiscards: { icon: "delete-alert", tone: "danger" },
+  onTimeByDeviceClock: { icon: "clock-alert-outline", tone: "amber" },
+  heldUpByRetemp: { icon: "thermometer-alert", tone: "hot" },
+  refused: { icon: "close-octagon-outline", tone: "danger" },
 };
 
-/** What the percentage could hide. */
+/** What the percentage could hide, with whatever happened first. */
 export function HiddenCounts({ counts }: { counts: ExceptionCounts }): ReactNode {
   const { t } = useTranslation("reports");
-  const format = useFormat();
+  const kinds = [...EXCEPTION_KINDS].sort(
+    (one, other) => Math.sign(counts[other]) - Math.sign(counts[one]),
+  );
   return (
     <Card>
-      <View role="list" aria-label={t("behind")} style={styles.grid}>
-        {EXCEPTION_KINDS.map((kind) => (
-          <View key={kind} accessible role="listitem" style={styles.cell}>
-            <Text variant="title" tone={counts[kind] > 0 ? TONES[kind] : "muted"} tabular>
-              {format.number(counts[kind])}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {t(`counts.${kind}`)}
-            </Text>
-          </View>
+      <Text variant="label" tone="muted">
+        {t("behind")}
+      </Text>
+      <View role="list" style={styles.list}>
+        {kinds.map((kind) => (
+          <Count key={kind} kind={kind} count={counts[kind]} />
         ))}
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  cell: { flexGrow: 1, flexBasis: "40%" },
-});
+function Count({ kind, count }: { kind: Kind; count: number }): ReactNode {
+  const { t } = useTranslation("reports");
+  const format = useFormat();
+  const tone = count > 0 ? EMBLEMS[kind].tone : "muted";
+  return (
+    <View accessible role="listitem">
+      <Inline gap={12}>
+        <IconTile icon={EMBLEMS[kind].icon} tone={tone} size={32} />
+        <Stack grow>
+          <Text variant={count > 0 ? "label" : "note"} tone={count > 0 ? "text" : "muted"}>
+            {t(`counts.${kind}`)}
+          </Text>
+        </Stack>
+        <Text variant="strong" tone={tone} tabular>
+          {format.number(count)}
+        </Text>
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 8 } });

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ErrorBanner, Inline, Stack, Text, useSnackbar } from "#components/index.ts";
+import { Button, ErrorBanner, Inline, Text, useSnackbar, type Action } from "#components/index.ts";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import { ThumbButton } from "#screens/Temping/index.ts";
 
@@ -36,6 +36,12 @@ export function Submit({ state }: { state: SessionState }): ReactNode {
       navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
     },
   });
+  const send: Action = {
+    label: t("summary.submit"),
+    busy: submit.isPending,
+    disabled: !state.complete,
+    onPress: submit.mutate,
+  };
 
   return (
     <>
@@ -45,25 +51,18 @@ export function Submit({ state }: { state: SessionState }): ReactNode {
           {obstacle}
         </Text>
       )}
-      <Inline align="stretch">
-        {(state.remaining.length > 0 || state.progress.done === 0) && (
+      {state.remaining.length > 0 || state.progress.done === 0 ? (
+        <Inline align="stretch">
+          <Button {...send} variant="tinted" />
           <Button
             label={t("summary.keepTemping")}
-            variant="tinted"
             grow
             onPress={() => navigation.navigate("Temping", { sessionId }, { pop: true })}
           />
-        )}
-        <Stack grow>
-          <ThumbButton
-            label={t("summary.submit")}
-            icon="send"
-            busy={submit.isPending}
-            disabled={!state.complete}
-            onPress={submit.mutate}
-          />
-        </Stack>
-      </Inline>
+        </Inline>
+      ) : (
+        <ThumbButton {...send} icon="send" />
+      )}
     </>
   );
 }

@@ -47,7 +47,7 @@ export function CaptureControl({
         {beside && <Button {...beside} variant="tinted" />}
         <Stack grow>
           {trouble ? (
-            <ThumbButton label={t("manualEntry")} icon="pencil" tone="amber" onPress={onManual} />
+            <ThumbButton label={t("manualEntry")} icon="pencil" onPress={onManual} />
           ) : (
             <ThumbButton
               label={t("capture")}
@@ -88,7 +88,7 @@ function TroubleBanner({ trouble }: { trouble: Trouble }): ReactNode {
           <Stack grow>
             <Text variant="label">{t(`thermometer.${trouble}`)}</Text>
           </Stack>
-          <Button {...remedy} compact />
+          <Button {...remedy} variant="plain" compact />
         </Inline>
       </Card>
     </View>

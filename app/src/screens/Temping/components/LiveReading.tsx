@@ -2,13 +2,12 @@ import { isInRange, type Limits } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Badge, Stack, Text } from "#components/index.ts";
+import { Badge, Degrees, Stack, Text } from "#components/index.ts";
 import { RADIUS } from "#constants/theme.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import { isBatteryLow } from "#services/thermometer/index.ts";
-import { Degrees } from "./Degrees.tsx";
 
 type LiveReadingProps = {
   /** While a logged temperature has the stage. */

@@ -77,7 +77,7 @@ function Suggestions({ best, others, choices, onPick }: SuggestionsProps): React
             onPress={() => onPick(product)}
             style={pressable([styles.runnerUp, { backgroundColor: tint.primary }])}
           >
-            <Text variant="label" tone="primary" lines={1}>
+            <Text variant="label" tone="primary" align="center" lines={2}>
               {product.name}
             </Text>
           </Pressable>

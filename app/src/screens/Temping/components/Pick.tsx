@@ -1,10 +1,9 @@
 import type { Product } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton, Inline, Photo, Stack, useSnackbar } from "#components/index.ts";
+import { Degrees, IconButton, Inline, Photo, Stack, useSnackbar } from "#components/index.ts";
 import type { ThumbnailKeys } from "../hooks/useThumbnailKeys.ts";
 import type { PickStep } from "../steps.ts";
-import { Degrees } from "./Degrees.tsx";
 import { Matches } from "./Matches.tsx";
 import { ProductGrid } from "./ProductGrid.tsx";
 

@@ -19,7 +19,7 @@ type ProductGridProps = {
 };
 
 const SEARCH_FROM = 11;
-const PHOTO = 44;
+const PHOTO = 40;
 const ROW_HEIGHT = PHOTO + 24;
 /** The screen's header, and what a sheet holds besides the grid. */
 const OTHER_CONTENT = 440;

@@ -2,11 +2,10 @@ import { entriesAbout, type Entry } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Inline, Stack, Text, VerdictBadge } from "#components/index.ts";
+import { Card, Degrees, Inline, Stack, Text, VerdictBadge } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useEntries } from "#hooks/useLog.ts";
 import { MarkBadges } from "#screens/Logs/index.ts";
-import { Degrees } from "./Degrees.tsx";
 import { Thumbnail } from "./Thumbnail.tsx";
 
 export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNode {

@@ -3,16 +3,17 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import { pressable } from "#components/buttons/pressable.ts";
 import { Icon, Text, type Action } from "#components/index.ts";
 import type { IconName } from "#constants/icons.ts";
-import { GUTTER, RADIUS, type Tone } from "#constants/theme.ts";
+import { GUTTER, RADIUS } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 
 export const THUMB_HEIGHT = 72;
 const DOUBLE_TAP_MS = 300;
+/** Longer ones are set smaller and wrap, since products often differ only in their last word. */
+const SHORT_LABEL = 18;
 
 type ThumbButtonProps = Action & {
   icon: IconName;
   caption?: string;
-  tone?: Tone;
   /** For screen readers, where the label alone doesn't say what it does. */
   name?: string;
 };
@@ -26,7 +27,6 @@ export function ThumbButton({
   name = label,
   caption,
   icon,
-  tone = "primary",
   busy,
   disabled,
   onPress,
@@ -46,7 +46,7 @@ export function ThumbButton({
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={pressable(
-        [styles.button, !settled && styles.settling, { backgroundColor: ink[tone] }],
+        [styles.button, !settled && styles.settling, { backgroundColor: ink.primary }],
         disabled,
       )}
     >
@@ -56,7 +56,7 @@ export function ThumbButton({
         <Icon name={icon} tone="inverse" size={28} />
       )}
       <View style={styles.words}>
-        <Text variant="title" tone="inverse" lines={1}>
+        <Text variant={label.length > SHORT_LABEL ? "strong" : "title"} tone="inverse" lines={2}>
           {label}
         </Text>
         {caption ? (

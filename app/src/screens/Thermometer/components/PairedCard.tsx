@@ -6,12 +6,12 @@ import {
   Button,
   Card,
   ConfirmSheet,
+  Degrees,
   IconTile,
   Inline,
   Stack,
   Text,
 } from "#components/index.ts";
-import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import { isBatteryLow } from "#services/thermometer/index.ts";
@@ -25,7 +25,6 @@ const EMBLEMS = {
 
 export function PairedCard(): ReactNode {
   const { t } = useTranslation("thermometer");
-  const format = useFormat();
   const { thermometer } = useServices();
   const { paired, status, faulty, liveF, battery } = useThermometer((state) => state);
   const [forgetting, setForgetting] = useState(false);
@@ -44,9 +43,9 @@ export function PairedCard(): ReactNode {
             </Stack>
           </Inline>
           {status === "connected" && (
-            <Text variant="temperature" tone={liveF === null ? "muted" : "text"} align="center">
-              {liveF === null ? `–\u00a0°${format.unit}` : format.temperature(liveF)}
-            </Text>
+            <Stack align="center">
+              <Degrees tempF={liveF} tone={liveF === null ? "muted" : "text"} />
+            </Stack>
           )}
           <Inline justify="center" wrap>
             <Badge label={t(`status.${status}`)} {...EMBLEMS[status]} />
