@@ -156,6 +156,7 @@ test("a franchisee sees the day but can't capture, and is asked to invite a mana
   await addMember(await openRestaurant(server), "franchisee", empty.manager);
   await phone.launch();
 
+  await tap("Switch restaurant");
   await tap(/^Test Kitchen/);
   await expect(button(/^11:00\sAM/)).toBeVisible();
   await expect(button(/session|check|thermometer/i)).toBeHidden();
