@@ -11,7 +11,6 @@ export const photoKeySchema = z.string().regex(/^[0-9a-f]{64}$/);
 export const serialSchema = textSchema(64);
 
 export const manualReasonSchema = z.enum(["thermometer_broken", "battery_dead", "other"]);
-export type ManualReason = z.infer<typeof manualReasonSchema>;
 
 export const offLineReasonSchema = z.enum(["sold_out", "not_served", "equipment_down", "other"]);
 export type OffLineReason = z.infer<typeof offLineReasonSchema>;
