@@ -17,9 +17,12 @@ export function Composer({
   const { t } = useTranslation(["support", "common"]);
   const api = useApi();
   const refresh = useSupportRefresh();
-  const { draft, type, clear } = useDraft(authorId, threadId);
+  const { draft, type, written, clear } = useDraft(authorId, threadId);
   const send = useMutation({
-    mutationFn: (body: Draft) => api.sendSupportMessage({ params: { id: threadId }, body }),
+    async mutationFn(body: Draft) {
+      await written();
+      return api.sendSupportMessage({ params: { id: threadId }, body });
+    },
     onSuccess(_, sent) {
       clear(sent);
       void refresh();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { z } from "zod";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import { bestEffort } from "#services/oneAtATime.ts";
@@ -10,6 +10,8 @@ export type Draft = z.infer<typeof draftSchema>;
 type DraftControl = {
   draft: Draft | undefined;
   type(text: string): void;
+  /** Settles once what was typed is on the disk. */
+  written(): Promise<unknown>;
   clear(sent: Draft): void;
 };
 
@@ -18,6 +20,7 @@ export function useDraft(authorId: string, threadId: string): DraftControl {
   const { db } = useServices();
   const { system } = usePlatform();
   const [draft, setDraft] = useState<Draft>();
+  const writing = useRef<Promise<unknown>>(undefined);
   const key = `support draft ${authorId} ${threadId}`;
 
   useEffect(() => {
@@ -26,12 +29,13 @@ export function useDraft(authorId: string, threadId: string): DraftControl {
   }, [db, key]);
 
   useEffect(() => {
-    if (draft) void bestEffort(db.use(({ values }) => values.set(key, draft)));
+    if (draft) writing.current = bestEffort(db.use(({ values }) => values.set(key, draft)));
   }, [db, key, draft]);
 
   return {
     draft,
     type: (text) => setDraft({ id: system.randomId(), text }),
+    written: async () => writing.current,
     // What was typed while it was on its way stays.
     clear: (sent) =>
       setDraft((latest) =>
