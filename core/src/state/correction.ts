@@ -1,8 +1,8 @@
 import { CLOCK_TOLERANCE_MS } from "../facts/clockEvidence.ts";
 import {
+  byCaptureOrder,
   countedAt,
   entriesAbout,
-  entriesOf,
   standingReadings,
   type Entry,
 } from "../facts/entry.ts";
@@ -59,9 +59,10 @@ export function isUnresolved(correction: Correction): boolean {
 
 /** The failed readings that need an outcome. Voiding one withdraws its correction. */
 export function failuresIn(log: readonly Entry[]): FailedReading[] {
-  return entriesOf(log, "reading")
-    .filter(opensCorrection)
-    .filter((reading) => entriesAbout(log, "void", reading.id).length === 0);
+  return log
+    .filter((entry): entry is FailedReading => entry.kind === "reading" && opensCorrection(entry))
+    .filter((reading) => entriesAbout(log, "void", reading.id).length === 0)
+    .sort(byCaptureOrder);
 }
 
 /** `log` holds at least the entries of the reading's area and date. */

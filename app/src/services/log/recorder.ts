@@ -1,5 +1,6 @@
 import {
   answersTo,
+  entrySchema,
   FACT_ABILITY,
   factSchema,
   findArea,
@@ -139,7 +140,8 @@ export function createRecorder(parts: RecorderParts): Recorder {
         });
         if (refusal) throw new AppError(refusal);
         await tables.queue.add(fact, labelOf(entry, setup, log));
-        made.push(entry);
+        // Parsed entries share one object shape, which makes each scan of the log far quicker.
+        made.push(entrySchema.parse(entry));
       }
       return made;
     });
