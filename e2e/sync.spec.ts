@@ -46,7 +46,7 @@ test("a shared device starts cold with no connection, and keeps who did what", a
   const restaurant = await openRestaurant(server, { areas });
   const ana = await addPinCrew(restaurant, { name: "Ana", pin: "2580" });
   const ben = await addPinCrew(restaurant, { name: "Ben", pin: "3691" });
-  const phone = await openPhone({ paired: true });
+  const phone = await openPhone({ paired: true, viewport: { width: 360, height: 640 } });
   const { page } = phone;
   const { tap, temp, text, card, button } = crewOn(phone);
   await phone.signIn(restaurant.manager);
@@ -66,6 +66,8 @@ test("a shared device starts cold with no connection, and keeps who did what", a
 
   await phone.launch();
   await expect(text("Enter your PIN")).toBeVisible();
+  await expect(text(/^Work saved on this device/)).toBeVisible();
+  await expect(button("0")).toBeInViewport({ ratio: 1 });
   await typePin(page, ben.pin);
   await openTab(page, "Logs");
   await expect(button(/^Chicken.*150\.0/)).toBeVisible();

@@ -2,16 +2,21 @@ import { PIN_LENGTH } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, PinKeypad, Screen, Stack, Welcome } from "#components/index.ts";
+import { useWindowDimensions } from "react-native";
+import { Button, PinKeypad, Screen, Stack, Text, Welcome } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth } from "#hooks/useAuth.ts";
 import { useLastKnown } from "#hooks/useLastKnown.ts";
 import { UnsentBanner } from "#screens/SignIn/index.ts";
 
+/** On a shorter screen the logo would push the last row of keys out of sight. */
+const ROOM_FOR_LOGO = 840;
+
 export function PinPadScreen(): ReactNode {
   const { t } = useTranslation("account");
   const { auth } = useServices();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const { restaurantName } = useLastKnown(useAuth().link);
 
   return (
@@ -26,7 +31,18 @@ export function PinPadScreen(): ReactNode {
     >
       <UnsentBanner />
       <Stack grow />
-      <Welcome title={restaurantName} text={t("pinPad.prompt")} />
+      {height / fontScale >= ROOM_FOR_LOGO ? (
+        <Welcome title={restaurantName} text={t("pinPad.prompt")} />
+      ) : (
+        <Stack gap={0}>
+          <Text variant="strong" role="heading" align="center">
+            {restaurantName}
+          </Text>
+          <Text tone="muted" align="center">
+            {t("pinPad.prompt")}
+          </Text>
+        </Stack>
+      )}
       <PinKeypad length={PIN_LENGTH} onComplete={auth.signInWithPin} />
     </Screen>
   );
