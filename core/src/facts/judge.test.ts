@@ -116,6 +116,45 @@ test("a clock wound forward is flagged, not refused, and can't do a session ahea
   expect(kitchen.state("11:05")).toMatchObject({ status: "due", remaining: [chicken] });
 });
 
+describe("a submit that is dated before its session was complete", () => {
+  test.each([
+    ["11:12", "11:10", false],
+    ["11:12:00.001", "11:10", true],
+    ["13:00", "11:10", true],
+    ["13:00", "08:00", true],
+  ])("temped at %s and submitted at %s: late is %s", (tempedAt, submittedAt, late) => {
+    const kitchen = openKitchen();
+    kitchen.temp(tempedAt, 140, {}, arrivingAt("13:00"));
+    const submit = kitchen.record("submit", submittedAt, {}, arrivingAt("13:01"));
+
+    expect(submit).toMatchObject({ refusal: null, timeUnverified: late });
+    expect(kitchen.state("13:02")).toMatchObject({ status: "submitted", late });
+  });
+
+  test("is late if it waited for a correction to run out", () => {
+    const kitchen = openKitchen();
+    kitchen.temp("11:00", 120);
+    kitchen.record("submit", "11:05", {}, arrivingAt("13:01"));
+    expect(kitchen.state("13:02")).toMatchObject({ status: "submitted", late: true });
+  });
+
+  test("is not suspected because its re-temp's photo was lost", () => {
+    const kitchen = openKitchen();
+    const failed = kitchen.temp("11:00", 120);
+    const knownIds = [failed.id, newId()];
+    const submit = kitchen.record("submit", "11:05", { knownIds }, arrivingAt("13:01"));
+    expect(submit).toMatchObject({ refusal: null, timeUnverified: false });
+  });
+
+  test("is not suspected because another phone did the session again", () => {
+    const kitchen = openKitchen();
+    kitchen.temp("12:00", 140, { deviceId: newId() });
+    kitchen.temp("11:00", 140, {}, arrivingAt("13:00"));
+    kitchen.record("submit", "11:05", {}, arrivingAt("13:00"));
+    expect(kitchen.state("13:02")).toMatchObject({ status: "submitted", late: false });
+  });
+});
+
 test("a session is signed off once it is submitted or missed", () => {
   const kitchen = openKitchen();
   expect(kitchen.record("sign_off", "11:14").refusal).toBe("session_still_running");

@@ -3,8 +3,8 @@ import { answersTo, type Session } from "../setup/schedule.ts";
 import { productsOf, type Setup } from "../setup/setup.ts";
 import { isTooEarly, sessionState, slotOf } from "../state/sessionState.ts";
 import { isInRange } from "../temperature.ts";
-import { laterOf, type Instant } from "../time.ts";
-import { isTimeUnverified, type Arrival } from "./clockEvidence.ts";
+import { earlierOf, laterOf, toInstant, type Instant } from "../time.ts";
+import { CLOCK_TOLERANCE_MS, isTimeUnverified, type Arrival } from "./clockEvidence.ts";
 import { entriesAbout, findReading, type Entry, type Stamp } from "./entry.ts";
 import { photoKeyOf, type Fact, type SessionFact } from "./fact.ts";
 import { checkReading, checkReason } from "./readingChecks.ts";
@@ -56,6 +56,7 @@ export function judge(fact: SessionFact, circumstances: Circumstances): Judgemen
   if (refusal) return { refusal, entry: null };
   // A step's photo is optional, so losing it mustn't undo the step.
   const lostPhoto = photoKeyOf(fact) && circumstances.photo === "missing" && { photoKey: null };
+  stamp.timeUnverified ||= fact.kind === "submit" && predatesItsWork(fact, circumstances);
   return { refusal: null, entry: { ...fact, ...stamp, ...lostPhoto } };
 }
 
@@ -179,6 +180,19 @@ function knownTo(submit: Fact<"submit">, { log, arrival }: Circumstances): reado
   return log
     .filter(({ id }) => known.has(id))
     .map((entry) => (entry.deviceId === submit.deviceId ? { ...entry, ...atFaceValue } : entry));
+}
+
+/** By the times that its own facts give, the session wasn't complete yet: a clock ran backwards. */
+function predatesItsWork(submit: Fact<"submit">, circumstances: Circumstances): boolean {
+  const { session, setup } = circumstances;
+  const known = knownTo(submit, circumstances);
+  // Its phone may have counted on a re-temp that was then refused, which is no fault of its clock.
+  if (submit.knownIds && known.length < submit.knownIds.length) return false;
+  const latest = toInstant(Date.parse(submit.at) + CLOCK_TOLERANCE_MS);
+  const doneByThen = known.filter(
+    ({ at, receivedAt }) => earlierOf(at, receivedAt ?? at) <= latest,
+  );
+  return !sessionState(session, setup, doneByThen, latest).complete;
 }
 
 function checkAboutReading(
