@@ -8,7 +8,7 @@ import {
 } from "../facts/entry.ts";
 import type { CorrectiveRule } from "../setup/correctiveRules.ts";
 import { isInRange, type Limits } from "../temperature.ts";
-import { HOUR_MS, minutesAfter, msBetween, type Instant } from "../time.ts";
+import { earlierOf, HOUR_MS, MINUTE_MS, minutesAfter, msBetween, type Instant } from "../time.ts";
 
 /** Infrared is easily misaimed, so one quick re-temp is judged at the normal limit. */
 export const SECOND_LOOK_MIN = 5;
@@ -75,8 +75,14 @@ export function correctionOf(
   const chain = followChain(reading, history, log);
   const [discard = null] = entriesAbout(log, "discard", reading.id);
 
-  const awaitsDiscard = !discard && !chain.rescue && now > chain.deadline;
-  const discardedAt = discard ? countedAt(discard) : awaitsDiscard ? chain.deadline : null;
+  // A clock that was wound forward mustn't put the discard off.
+  const latestMin = reading.rule.reTempWithinMin + CLOCK_TOLERANCE_MS / MINUTE_MS;
+  const deadline = earlierOf(
+    chain.deadline,
+    minutesAfter(reading.receivedAt ?? reading.at, latestMin),
+  );
+  const awaitsDiscard = !discard && !chain.rescue && now > deadline;
+  const discardedAt = discard ? countedAt(discard) : awaitsDiscard ? deadline : null;
   const outcome = discardedAt ? "discarded" : chain.rescue ? "resolved" : "open";
 
   const earlier = history.filter((other) => other.at < reading.at);
@@ -88,7 +94,7 @@ export function correctionOf(
   return {
     reading,
     outcome,
-    deadline: chain.deadline,
+    deadline,
     secondLookUntil: chain.secondLookUntil,
     closedAt: discardedAt ?? chain.rescue?.at ?? null,
     steps: chain.steps,

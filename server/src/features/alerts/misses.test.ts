@@ -80,6 +80,19 @@ describe("a missed session", () => {
     ]);
   });
 
+  test("settles anew when on-time work arrives after someone finished it late", async () => {
+    const kitchen = await openKitchen(server);
+    await server.setClock(at("11:40"));
+    await kitchen.log();
+    await kitchen.submit();
+    await kitchen.log({ capturedAt: at("11:04") });
+    await kitchen.submit({ submittedAt: at("11:05") });
+
+    expect(await alertsOf(kitchen.manager, "missed")).toMatchObject([
+      { revision: 2, settlements: { [kitchen.session.id]: { how: "on_time", at: at("11:05") } } },
+    ]);
+  });
+
   test("settles area by area as each is finished late", async () => {
     const kitchen = await openKitchen(server, {
       areas: [{}, { name: "Grill", products: ["Patty"] }],
@@ -164,6 +177,21 @@ describe("food whose re-temp window ran out", () => {
         sessionIds: [kitchen.session.id],
         food: { readingId: id, productName: "Chicken", areaName: "Hot line" },
       },
+    ]);
+  });
+
+  test("isn't kept on the line by a clock that was wound forward", async () => {
+    const kitchen = await openKitchen(server);
+    const params = { id: (await kitchen.log({ tempF: 120, capturedAt: at("10:45", 2) })).id };
+    await server.setClock(at("12:50"));
+    expect(await kitchen.manager.api.getReading({ params })).toMatchObject({ awaitsDiscard: true });
+
+    await kitchen.manager.api.recordDiscard({
+      params,
+      body: { id: randomUUID(), at: at("12:50") },
+    });
+    expect(await alertsOf(kitchen.manager, "discard")).toMatchObject([
+      { settlements: { [params.id]: { how: "discarded" } } },
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { countedAt, isUnresolved, type Instant, type Settlement } from "@holdline/core";
+import { countedAt, earlierOf, isUnresolved, type Instant, type Settlement } from "@holdline/core";
 import type { Transaction } from "#db/database.ts";
 import type { LogEvent } from "#features/feature.ts";
 import { DELIVERING, GIVE_UP_AT } from "./deliveries.ts";
@@ -14,7 +14,9 @@ function closureOf({ entry, state }: LogEvent): Closure | null {
 
   const closing = (readingId: string, how: Settlement["how"]) => {
     const failed = state.entries.find((other) => other.id === readingId);
-    return failed ? { subjectId: readingId, how, alertsFrom: failed.at } : null;
+    return failed
+      ? { subjectId: readingId, how, alertsFrom: earlierOf(failed.at, countedAt(failed)) }
+      : null;
   };
   if (entry.kind === "discard") return closing(entry.readingId, "discarded");
   if (entry.kind === "void") return closing(entry.readingId, "voided");
@@ -41,7 +43,8 @@ export async function settleAlerts(
        update alerts
        set settlements = settlements || jsonb_build_object($4::text, $5::jsonb),
          revision = revision + 1
-       where restaurant_ids[1] = $2 and at >= $3 and not settlements ? $4
+       where restaurant_ids[1] = $2 and at >= $3
+         and settlements -> $4 -> 'how' is distinct from $5::jsonb -> 'how'
          and case content ->> 'kind'
            when 'digest' then false
            when 'discard' then content -> 'food' ->> 'readingId' = $4
