@@ -10,17 +10,21 @@ export type TimeOfDay = string;
 export const localDateSchema = z.iso
   .date()
   .refine((date) => date >= "1970" && date < "3000", "Not a year from 1970 to 2999");
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const timeOfDaySchema = z.iso.time({
+  precision: -1,
+  error: "Not a 24-hour time such as 14:30",
+});
 /** 1 is Monday and 7 is Sunday. */
 export const weekdaySchema = z.int().min(1).max(7);
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
-export const timezoneSchema = z.string().max(64).refine(isTimezone, "Not an IANA time zone");
+export const timezoneSchema = z.string().trim().max(64).refine(isTimezone, "Not an IANA time zone");
 
+/** Some engines also take an offset such as "-05:00", which knows nothing of daylight saving. */
 function isTimezone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
-    return true;
+    return /^[a-z]/i.test(timeZone);
   } catch {
     return false;
   }

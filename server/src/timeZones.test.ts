@@ -16,6 +16,11 @@ test.each([
   );
 });
 
+test("a zone may have spaces around it, and a bare offset is no zone", () => {
+  expect(timezoneSchema.parse(" Europe/Paris ")).toBe("Europe/Paris");
+  expect(timezoneSchema.safeParse("-05:00").success).toBe(false);
+});
+
 test("the server and the app carry the same release of the rules", () => {
   const [server, app] = ["../package.json", "../../app/package.json"].map(
     (path) => JSON.parse(readFileSync(new URL(path, import.meta.url))).dependencies,
