@@ -25,7 +25,10 @@ export function inUnit(tempF: number, unit: Unit, decimals: number = 1): number 
   return round(unit === "F" ? tempF : ((tempF - 32) * 5) / 9, decimals);
 }
 
-export const tempFSchema = z.number().overwrite((value) => toTempF(value, "F"));
+export const tempFSchema = z
+  .number()
+  .overwrite((value) => toTempF(value, "F"))
+  .refine(Number.isFinite, "Too large to be a temperature");
 export const limitFSchema = tempFSchema.min(PLAUSIBLE.minF).max(PLAUSIBLE.maxF);
 
 export function isInRange(tempF: number, { minF, maxF }: Limits): boolean {

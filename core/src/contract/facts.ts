@@ -33,6 +33,12 @@ const receiptOnly = z.object(receipt);
 
 /** Left out, the author is whoever the token names. A device's token needs it. */
 const author = { authorId: idSchema.optional() };
+/** A note that was left blank is no note. */
+const typedNoteSchema = z
+  .string()
+  .nullish()
+  .transform((note) => note?.trim() || null)
+  .pipe(noteSchema.nullable());
 const inSessionPath = { kind: true, sessionId: true } as const;
 const inReadingPath = { ...inSessionPath, readingId: true } as const;
 
@@ -90,7 +96,7 @@ export const factEndpoints = {
     callers: "userOrDevice",
     body: factSchemas.reading
       .omit({ kind: true, at: true })
-      .extend({ ...author, capturedAt: instantSchema }),
+      .extend({ ...author, capturedAt: instantSchema, manualNote: typedNoteSchema }),
     response: z.union([loggedReadingSchema.extend(receipt), receiptOnly]),
   },
   recordStep: {
@@ -126,7 +132,7 @@ export const factEndpoints = {
     summary: "Take products off the line",
     callers: "userOrDevice",
     params: idParamsSchema,
-    body: factSchemas.off_line.omit(inSessionPath).extend(author),
+    body: factSchemas.off_line.omit(inSessionPath).extend({ ...author, note: typedNoteSchema }),
     response: receiptOnly,
   },
   recordSubmit: {

@@ -1,4 +1,5 @@
 import {
+  FACT_ABILITY,
   judge,
   type Entry,
   type Instant,
@@ -134,7 +135,8 @@ async function record(
   { refusal, entry }: Judgement,
 ): Promise<void> {
   const { fact, session, latestSetup: setup } = hearing;
-  if (refusal)
+  // A manager's own acts are never queued: they see the refusal at once, and nothing is replayed.
+  if (refusal && FACT_ABILITY[fact.kind] !== "manage")
     await setAside(tx, session.restaurantId, hearing, { standing: "refused", reason: refusal });
   if (!entry) return;
 

@@ -34,9 +34,9 @@ export function checkSender(
 
   const usesDevice =
     signedInOnDeviceAt !== null || (everLinked && caller.deviceId === fact.deviceId);
-  if (fact.deviceId !== null && !usesDevice) {
-    throw new ApiError(caller.kind === "device" ? "not_found" : "unknown_device");
-  }
+  if (fact.deviceId === null || usesDevice) return;
+  if (caller.kind === "device") throw new ApiError("not_found");
+  throw new ApiError(wasPermitted(fact, background) ? "unknown_device" : "not_permitted");
 }
 
 /** A fact is authorised by its author's membership at its own time. */

@@ -7,7 +7,7 @@ import {
   type SessionFact,
 } from "@holdline/core";
 import { authorize } from "#http/access.ts";
-import { found } from "#http/ApiError.ts";
+import { ApiError, found } from "#http/ApiError.ts";
 import type { UserCaller } from "#http/caller.ts";
 import { createRoutes, serve, type Routes } from "#http/routes.ts";
 import { acceptFact, releaseFact, type FactParts } from "./accept.ts";
@@ -50,14 +50,10 @@ export function managerRoutes(parts: FactParts): Routes {
 
   serve(routes, endpoints.voidReading, async ({ caller, params, body }) => {
     const reading = await managedReading(caller, params.id);
-    if (!(await readingAsItStands(parts, reading)).voided) {
-      await declare(caller, {
-        kind: "void",
-        sessionId: reading.sessionId,
-        readingId: reading.id,
-        ...body,
-      });
-    }
+    const about = { sessionId: reading.sessionId, readingId: reading.id };
+    await declare(caller, { kind: "void", ...about, ...body }).catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.problem.reason === "reading_voided")) throw error;
+    });
     return readingAsItStands(parts, reading);
   });
 

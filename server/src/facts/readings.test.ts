@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { minutesAfter } from "@holdline/core";
-import { addMember, openKitchen, uniquePhoto } from "@holdline/dev/server/fixtures.ts";
+import { addMember, logReading, openKitchen, uniquePhoto } from "@holdline/dev/server/fixtures.ts";
 import { startTestServer } from "@holdline/dev/server/testServer.ts";
 import { describe, expect, test } from "vitest";
 
@@ -24,9 +24,12 @@ describe("the server judges a reading again", () => {
     ["422 photo_missing", { photoKey: "0".repeat(64) }],
     ["422 thermometer_not_paired", { probeSerial: "ANOTHER" }],
     ["422 reason_required", { source: "manual", manualReason: "other" }],
+    ["422 reason_required", { source: "manual", manualReason: "other", manualNote: " " }],
+    ["accepted", { source: "manual", manualNote: "" }],
     ["422 unknown_product", { productId: randomUUID() }],
     ["422 unknown_setup_version", { setupVersion: 99 }],
     ["422 invalid_request", { tempF: "hot" }],
+    ["422 invalid_request", { tempF: 1e308 }],
     ["404 not_found", { sessionId: randomUUID() }],
   ])("%s: %j", async (verdict, reading) => {
     const kitchen = await openKitchen(server);
@@ -74,6 +77,24 @@ describe("the server judges a reading again", () => {
     });
     expect(await kitchen.log()).toMatchObject({ inRange: false });
   });
+});
+
+test.each([
+  ["crew", "422 unknown_device"],
+  ["franchisee", "403 not_permitted"],
+])("%s who names someone else's device gets %s", async (role, verdict) => {
+  const kitchen = await openKitchen(server);
+  const owner = await addMember(kitchen, role);
+  const reading = logReading(
+    { owner, api: owner.api },
+    {
+      sessionId: kitchen.session.id,
+      productId: kitchen.product().id,
+      deviceId: kitchen.device.id,
+      source: "manual",
+    },
+  );
+  expect(await verdictOf(reading)).toBe(verdict);
 });
 
 describe("a failed reading holds the submit back", () => {
@@ -128,6 +149,17 @@ describe("a manager", () => {
     expect(voided.voided).toMatchObject({ reason: "Wrong pan", authorId: kitchen.manager.id });
     expect(await kitchen.manager.api.voidReading(request)).toEqual(voided);
     expect(await verdictOf(kitchen.submit())).toBe("422 session_incomplete");
+  });
+
+  test("who taps Void twice voids once, and no refusal of theirs is listed for review", async () => {
+    const { id, log, manager } = await openKitchen(server);
+    const params = { id: (await log({ source: "manual" })).id };
+    const voidIt = () => manager.api.voidReading({ params, body: { reason: "Wrong pan" } });
+    expect(await verdictOf(manager.api.approveReading({ params }))).toBe("403 own_reading");
+    const [first, ...others] = await Promise.all([voidIt(), voidIt(), voidIt()]);
+
+    expect(others).toEqual([first, first]);
+    expect((await manager.api.listSetAside({ params: { id } })).facts).toEqual([]);
   });
 
   test("takes a product off the line, which crew may not, and signs off afterwards", async () => {
