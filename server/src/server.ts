@@ -60,8 +60,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     photos: databasePhotoStore(db),
   };
 
-  const alerts = await alertFeature(parts);
-  const partsWithAlerts = { ...parts, alerts };
+  const alerts = alertFeature(parts);
   const features: Feature[] = [
     accountFeature(parts),
     { routes: [deviceRoutes(parts)] },
@@ -69,13 +68,13 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     setupFeature(parts),
     { routes: [sessionRoutes(parts)], jobs: [planSessionsJob(parts)] },
     { routes: [mediaRoutes(parts)] },
-    await readingFeature(parts),
-    await reportFeature(parts),
-    await posFeature(parts),
+    readingFeature(parts),
+    reportFeature(parts),
+    posFeature(parts),
     alerts,
-    await recognitionFeature(parts),
-    await catalogFeature(parts),
-    await supportFeature(partsWithAlerts),
+    recognitionFeature(parts),
+    catalogFeature(parts),
+    supportFeature({ ...parts, alerts }),
   ];
   const factParts = { ...parts, entryListeners: features.flatMap(({ onEntry }) => onEntry ?? []) };
   const factRoutes = [kitchenRoutes(factParts), managerRoutes(factParts), feedRoutes(parts)];

@@ -3,7 +3,7 @@ import { localDateSchema } from "../calendar.ts";
 import { idSchema } from "../primitives.ts";
 import { instantSchema } from "../time.ts";
 import { emptySchema, idParamsSchema } from "./common.ts";
-import type { Endpoint, Problems } from "./endpoint.ts";
+import type { Endpoint } from "./endpoint.ts";
 
 /** A shift ends by itself this long after its person last signed in or opened a session. */
 export const SHIFT_MIN = 12 * 60;
@@ -187,5 +187,3 @@ export const alertEndpoints = {
     response: emptySchema,
   },
 } as const satisfies Record<string, Endpoint>;
-
-export const alertProblems = {} as const satisfies Problems;

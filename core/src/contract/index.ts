@@ -1,13 +1,13 @@
 import { commonProblems } from "./common.ts";
 import { accountEndpoints, accountProblems } from "./accounts.ts";
-import { alertEndpoints, alertProblems } from "./alerts.ts";
+import { alertEndpoints } from "./alerts.ts";
 import { catalogEndpoints, catalogProblems } from "./catalog.ts";
 import { deviceEndpoints, deviceProblems } from "./devices.ts";
 import { factEndpoints, factProblems } from "./facts.ts";
-import { posEndpoints, posProblems } from "./pos.ts";
-import { readingEndpoints, readingProblems } from "./readings.ts";
+import { posEndpoints } from "./pos.ts";
+import { readingEndpoints } from "./readings.ts";
 import { recognitionEndpoints, recognitionProblems } from "./recognition.ts";
-import { reportEndpoints, reportProblems } from "./reports.ts";
+import { reportEndpoints } from "./reports.ts";
 import { sessionEndpoints } from "./sessions.ts";
 import { setupEndpoints, setupProblems } from "./setup.ts";
 import { supportEndpoints } from "./support.ts";
@@ -53,11 +53,7 @@ export const problems = {
   ...setupProblems,
   ...teamProblems,
   ...factProblems,
-  ...readingProblems,
   ...recognitionProblems,
-  ...alertProblems,
-  ...reportProblems,
-  ...posProblems,
   ...catalogProblems,
 };
 export type Reason = keyof typeof problems;

@@ -3,7 +3,7 @@ import { localDateSchema } from "../calendar.ts";
 import { loggedReadingSchema } from "../state/loggedReading.ts";
 import { unitSchema } from "../temperature.ts";
 import { instantSchema } from "../time.ts";
-import type { Endpoint, Problems } from "./endpoint.ts";
+import type { Endpoint } from "./endpoint.ts";
 
 /** Customers can see a till, so it gets no photo, full name or typed note. */
 const displayedReadingSchema = loggedReadingSchema
@@ -47,5 +47,3 @@ export const posEndpoints = {
     response: displayedDaySchema,
   },
 } as const satisfies Record<string, Endpoint>;
-
-export const posProblems = {} as const satisfies Problems;

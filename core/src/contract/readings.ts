@@ -4,10 +4,8 @@ import { idSchema } from "../primitives.ts";
 import { readingDetailSchema, recordsSchema } from "../records/records.ts";
 import { loggedReadingSchema } from "../state/loggedReading.ts";
 import { idParamsSchema } from "./common.ts";
-import type { Endpoint, Problems } from "./endpoint.ts";
+import type { Endpoint } from "./endpoint.ts";
 import { sessionSummarySchema } from "./sessions.ts";
-
-export * from "../records/index.ts";
 
 export const MAX_READINGS_PER_PAGE = 500;
 
@@ -71,5 +69,3 @@ export const readingEndpoints = {
     response: reviewSchema,
   },
 } as const satisfies Record<string, Endpoint>;
-
-export const readingProblems = {} as const satisfies Problems;

@@ -4,7 +4,7 @@ import { idSchema } from "../primitives.ts";
 import { exceptionCountsSchema } from "../records/exceptions.ts";
 import { unitSchema } from "../temperature.ts";
 import { instantSchema } from "../time.ts";
-import type { Endpoint, Problems } from "./endpoint.ts";
+import type { Endpoint } from "./endpoint.ts";
 import { logbookSchema } from "./readings.ts";
 
 const complianceShape = {
@@ -35,5 +35,3 @@ export const reportEndpoints = {
     response: weeklyReportSchema,
   },
 } as const satisfies Record<string, Endpoint>;
-
-export const reportProblems = {} as const satisfies Problems;

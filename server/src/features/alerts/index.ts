@@ -33,7 +33,7 @@ export type Alerter = {
   announceSupportMessage(tx: Transaction, message: SupportMessage): Promise<void>;
 };
 
-export async function alertFeature(parts: Base & AlertOptions): Promise<Feature & Alerter> {
+export function alertFeature(parts: Base & AlertOptions): Feature & Alerter {
   const { db, clock } = parts;
   const stream = createStreamSender(parts);
   const sender = parts.pushSender?.(stream) ?? stream;

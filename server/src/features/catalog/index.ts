@@ -10,9 +10,7 @@ import { catalogRoutes } from "./routes.ts";
 /** What an entry point may hand in. */
 export type CatalogOptions = InventoryOptions;
 
-export async function catalogFeature(
-  parts: Base & CatalogOptions & { jwtSecret: string },
-): Promise<Feature> {
+export function catalogFeature(parts: Base & CatalogOptions & { jwtSecret: string }): Feature {
   const client = createInventoryClient(parts);
   const linker = createLinker(parts, client, createKeySeal(parts.jwtSecret));
   return {

@@ -3,6 +3,6 @@ import type { Base } from "#http/base.ts";
 import { trackApprovals } from "./review.ts";
 import { readingRoutes } from "./routes.ts";
 
-export async function readingFeature(parts: Base): Promise<Feature> {
+export function readingFeature(parts: Base): Feature {
   return { routes: [readingRoutes(parts)], onEntry: trackApprovals };
 }

@@ -18,7 +18,7 @@ export type RecognitionOptions = {
 
 type Parts = Base & RecognitionOptions & { photos: PhotoStore };
 
-export async function recognitionFeature(parts: Parts): Promise<Feature> {
+export function recognitionFeature(parts: Parts): Feature {
   const recall = createRecall(parts.db);
   const engine = startEngine(parts, recall);
   const learner = engine && createLearner(parts, engine);

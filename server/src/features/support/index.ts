@@ -3,6 +3,6 @@ import type { Feature } from "#features/feature.ts";
 import type { Base } from "#http/base.ts";
 import { supportRoutes } from "./routes.ts";
 
-export async function supportFeature(parts: Base & { alerts: Alerter }): Promise<Feature> {
+export function supportFeature(parts: Base & { alerts: Alerter }): Feature {
   return { routes: [supportRoutes(parts)] };
 }

@@ -1,3 +1,0 @@
-export * from "./exceptions.ts";
-export * from "./groupBy.ts";
-export * from "./records.ts";
