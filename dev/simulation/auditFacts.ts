@@ -148,7 +148,8 @@ function auditOrder(world: World, stored: Stored): Finding[] {
   ];
 
   function keptFailing({ id, photoKey }: Queued, momentMs: number): boolean {
-    const tries = world.network.attempts.filter(({ subject }) => [id, photoKey].includes(subject));
+    const subjects = [id, photoKey, world.destroyedPhotos.get(photoKey ?? "")];
+    const tries = world.network.attempts.filter(({ subject }) => subjects.includes(subject));
     const failed = tries.filter(({ atMs }) => atMs < momentMs);
     return failed.length >= TRIES_TO_PARK && tries.length > failed.length;
   }

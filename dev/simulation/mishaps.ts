@@ -1,4 +1,5 @@
-import { truncateSync } from "node:fs";
+import { hash } from "node:crypto";
+import { readFileSync, writeFileSync } from "node:fs";
 import { DAY_MS, HOUR_MS, MINUTE_MS, OPENS_EARLY_MIN } from "@holdline/core";
 import { untilDoneOrDead } from "./crew.ts";
 import { SERIALS, timesOfDay, type Device, type World } from "./world.ts";
@@ -41,8 +42,9 @@ const MISHAPS: Record<string, Mishap> = {
       const key = deeds.findLast((deed) => deed.device === device && deed.photoKey)?.photoKey;
       const path = key && (await photos.keptUri(key));
       if (!path) return;
-      destroyedPhotos.add(key);
-      if (dice.chance(0.5)) truncateSync(path, 100);
+      const stump = readFileSync(path).subarray(0, 100);
+      destroyedPhotos.set(key, hash("sha256", stump));
+      if (dice.chance(0.5)) writeFileSync(path, stump);
       else await photos.remove(key);
     },
   },

@@ -19,15 +19,17 @@ test("a seed replays its run", async () => {
 });
 
 const onFailure = (statement) => `after update of strikes on queue begin ${statement}; end`;
-const NEW_ID = "substr(id, 1, 28) || lower(hex(randomblob(4)))";
+const NEW_ID = "substr(old.id, 1, 28) || '00000000'";
 
 test.each([
   ["lost", "drops a fact that fails", onFailure("delete from queue where id = new.id")],
   [
     "duplicated",
-    "retries under a new id",
-    onFailure(`update queue set id = ${NEW_ID} where sequence = new.sequence;
-      update queue set fact = json_set(fact, '$.id', id)`),
+    "sends a fact again under a new id",
+    `after delete on queue when old.id != ${NEW_ID} begin
+      insert into queue (id, kind, fact, label)
+      values (${NEW_ID}, old.kind, json_set(old.fact, '$.id', ${NEW_ID}), old.label);
+    end`,
   ],
   [
     "reordered",

@@ -74,7 +74,8 @@ export type World = {
   devices: Device[];
   /** The simulation's own record, in order. */
   deeds: Deed[];
-  destroyedPhotos: Set<string>;
+  /** Each one's key, and the key of whatever is left of its file. */
+  destroyedPhotos: Map<string, string>;
   faults: string[];
 };
 
@@ -119,7 +120,7 @@ export async function createWorld(host: Host, seed: number): Promise<World> {
     managerPin: await givePin(restaurant, restaurant.manager, "7410"),
     devices: [],
     deeds: [],
-    destroyedPhotos: new Set(),
+    destroyedPhotos: new Map(),
     faults,
   };
 }
