@@ -79,18 +79,20 @@ function isRescued(failed: Landed, chain: Landed[]): boolean {
   const isHot = Number(failed.deed.content.tempF) > 100;
   let reheatUsed = chain.some(({ deed }) => deed.content.sameBatch);
   let secondLook = true;
+  let rescued = false;
   for (const one of inCountedOrder(chain)) {
     const { kind, content } = one.deed;
     const sinceMs = countedMs(one) - countedMs(failed);
     if (sinceMs > SECOND_LOOK_MS || (isHot && content.stepIndex === REHEAT_STEP))
       secondLook = false;
+    if (kind === "reading" && !content.inRange) rescued = false;
     if (kind !== "reading" || sinceMs > RETEMP_WITHIN_MS) continue;
 
     const isReheat = isHot && !secondLook;
     if (isReheat ? !reheatUsed && Number(content.tempF) >= REHEAT_TO_F : content.inRange)
-      return true;
+      rescued = true;
     if (isReheat && !content.inRange) reheatUsed = true;
     secondLook = false;
   }
-  return false;
+  return rescued;
 }

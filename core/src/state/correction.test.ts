@@ -39,6 +39,22 @@ describe("hot food at 120 °F", () => {
         ["11:50", 170],
       ],
     ],
+    [
+      "only discard",
+      "a reheat that passes and is then found out of range",
+      [
+        ["11:30", 170],
+        ["11:50", 125],
+      ],
+    ],
+    [
+      "resolved",
+      "a reheat that passes and then stays in range",
+      [
+        ["11:30", 170],
+        ["11:50", 140],
+      ],
+    ],
     ["resolved", "a re-temp at exactly 120 minutes", [["13:00", 165]]],
     ["discarded", "a re-temp a moment later", [["13:00:00.001", 165]]],
   ])("is left at “%s” by %s", (expected, _, retemps) => {

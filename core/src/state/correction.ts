@@ -155,11 +155,13 @@ function followChain(failed: FailedReading, history: Reading[], log: readonly En
     batchAnswered: answers.length > 0,
     attemptAt,
   };
-  for (const retemp of retemps) {
+  for (const [place, retemp] of retemps.entries()) {
     // A clock that is wrong for both readings still measures the time between them.
     const at = failed.timeUnverified ? retemp.at : countedAt(retemp);
     const attempt = attemptAt(at);
-    if (attempt && isInRange(retemp.tempF, attempt.target))
+    // A phone that hadn't heard of this pass may have found the food out of range since.
+    const held = retemps.slice(place + 1).every((later) => later.inRange);
+    if (attempt && isInRange(retemp.tempF, attempt.target) && held)
       return { ...chain, rescue: { retemp, at, by: attempt.kind } };
     secondLookSpent = true;
     reheatSpent ||= attempt?.kind === "reheat" && !retemp.inRange;
