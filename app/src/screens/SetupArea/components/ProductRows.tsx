@@ -15,6 +15,7 @@ import { HOLDING_EMBLEMS } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
+import { FamiliarityBadge } from "#screens/TeachProduct/index.ts";
 import { ProductForm } from "./ProductForm.tsx";
 
 export function ProductRows({ area, products }: { area: Area; products: Product[] }): ReactNode {
@@ -50,7 +51,9 @@ export function ProductRows({ area, products }: { area: Area; products: Product[
             setChosen(product);
             sheets.open("edit");
           }}
-        />
+        >
+          <FamiliarityBadge productId={product.id} />
+        </Row>
       ))}
       {chosen && (
         <>
