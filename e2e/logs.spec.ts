@@ -58,8 +58,8 @@ test("today's log reads offline, and an older day says the same from the server"
       /Gravy.*160\.0/,
       /Chicken.*Rejected.*Discard not confirmed/,
     ]);
-    await expect(page.getByText("Sold out · Morgan Lee")).toBeVisible();
-    await expect(page.getByText(/Casey Rivera, 1:05.PM · Synced 1:40.PM/)).toBeVisible();
+    await expect(page.getByText("Sold out · Day Manager")).toBeVisible();
+    await expect(page.getByText(/Grill Cook, 1:05.PM · Synced 1:40.PM/)).toBeVisible();
 
     await press(page, /Gravy.*Corrected/);
     await expect(page.getByRole("group", { name: "Corrective action" })).toContainText(

@@ -33,7 +33,7 @@ test("acceptance 8: the weekly PDF has today's readings, with manual rows highli
 
   const highlighted = await Promise.all(pages.map((page) => page.textOn(HIGHLIGHT)));
   expect(highlighted.join(" ").trim()).toBe(
-    "MANUAL ENTRY 11:02 AM Fries 148.0 °F ≥ 135.0 °F In range Casey Rivera MANUAL ENTRY Battery dead · Awaiting approval",
+    "MANUAL ENTRY 11:02 AM Fries 148.0 °F ≥ 135.0 °F In range Grill Cook MANUAL ENTRY Battery dead · Awaiting approval",
   );
 });
 

@@ -49,18 +49,18 @@ test("a manager approves, accepts held work, voids, and signs off the day", asyn
   await expect(sheet.getByText("Fill this in.")).toBeVisible();
   await sheet.getByLabel("Reason").fill("Wrong pan");
   await press(sheet, "Void reading");
-  await expect(page.getByText(/Voided by Morgan Lee/)).toBeVisible();
+  await expect(page.getByText(/Voided by Day Manager/)).toBeVisible();
   await press(page, "Back");
 
   await buttonIn(page, "Sign off").first().click();
   await press(page, "Sign off the day (3 sessions)");
   await expect(sheet.getByText("2 sessions have exceptions")).toBeVisible();
   await press(sheet, "Sign off");
-  await expect(page.getByText(/Signed off by Morgan Lee/)).toHaveCount(4);
+  await expect(page.getByText(/Signed off by Day Manager/)).toHaveCount(4);
 
   const { readings, sessions } = await logged();
   expect(sessions.map(({ signedOffBy }) => signedOffBy)).toEqual([
-    ...Array(4).fill("Morgan Lee"),
+    ...Array(4).fill("Day Manager"),
     null,
   ]);
   expect(readings.map(({ id }) => id)).toContain(held.id);

@@ -39,7 +39,7 @@ export async function playEventfulDay(
   at("09:00");
   const kitchen = await openKitchen(server, {
     ...plan,
-    manager: await signUp(server, { name: "Morgan Lee" }),
+    manager: await signUp(server, { name: "Day Manager" }),
     areas: [
       { products: ["Chicken", "Fries", "Gravy"], timesOfDay: ["11:00", "13:00", "15:00", "18:00"] },
       {
@@ -50,7 +50,7 @@ export async function playEventfulDay(
       },
     ],
   });
-  const crew = await addPinCrew(kitchen, { name: "Casey Rivera" });
+  const crew = await addPinCrew(kitchen, { name: "Grill Cook" });
   const { api } = kitchen.device;
   const authorId = crew.id;
   const deed = (time: TimeOfDay) => ({ id: randomUUID(), at: at(time), authorId });

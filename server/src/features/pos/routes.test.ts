@@ -20,11 +20,11 @@ test("it lists today's readings, what is overdue, and food that needs action", a
     overdue: [{ areaName: "Hot line", dueAt: "2027-03-01T15:00:00.000Z" }],
     dueNow: [],
     nextDueAt: "2027-03-01T18:00:00.000Z",
-    unresolved: [{ id: readingIds.refused, awaitsDiscard: true, initials: "CR" }],
+    unresolved: [{ id: readingIds.refused, awaitsDiscard: true, initials: "GC" }],
   });
   for (const path of ["today", "board"]) {
     expect(await text(`/pos/${path}?code=${posDisplayCode}`)).not.toMatch(
-      /Casey|Rivera|Morgan|lamp|[0-9a-f]{64}/,
+      /Grill|Cook|Manager|lamp|[0-9a-f]{64}/,
     );
   }
 });

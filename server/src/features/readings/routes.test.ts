@@ -24,7 +24,7 @@ describe("a day's log", () => {
     expect(log.readings.map(({ tempF }) => tempF)).toEqual([-4, 150, 148, 120, 168, 199, 152, 160]);
     expect(log.refused).toMatchObject([{ id: ids.refused, awaitsDiscard: true }]);
     expect(log.offLine).toMatchObject([
-      { productNames: ["Fries"], reason: "sold_out", authorName: "Morgan Lee" },
+      { productNames: ["Fries"], reason: "sold_out", authorName: "Day Manager" },
     ]);
     expect(log.next).toBeNull();
   });
@@ -69,7 +69,7 @@ describe("a reading", () => {
     const failed = await get(ids.failed);
     expect(failed).toMatchObject({ inRange: false, outcome: "resolved", limits: { minF: 135 } });
     expect(failed.correction).toMatchObject({
-      steps: [{ step: "stop_serving" }, { step: "reheat", authorName: "Casey Rivera" }],
+      steps: [{ step: "stop_serving" }, { step: "reheat", authorName: "Grill Cook" }],
       readings: [{ id: ids.failed }, { id: ids.retemp }],
       discard: null,
     });
@@ -80,7 +80,7 @@ describe("a reading", () => {
   test("says that it was voided or refused", async () => {
     expect((await get(ids.voided)).voided).toMatchObject({
       reason: "Aimed at the lamp",
-      authorName: "Morgan Lee",
+      authorName: "Day Manager",
     });
     expect(await get(ids.refused)).toMatchObject({
       refusal: "thermometer_not_paired",
