@@ -1,15 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { fetchModel } from "@holdline/server/cli/fetchModel.ts";
-import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
+import {
+  DEFAULT_MODEL_FOLDER,
+  hasModel,
+} from "@holdline/server/features/recognition/model/files.ts";
 import getPort from "get-port";
 import { DEMO_FOODS } from "./demo/demoFoods.ts";
-import { DEMO_LOGINS, DEMO_TIMEZONE } from "./demo/logins.ts";
+import { DEMO_LOGINS, DEMO_PEOPLE, DEMO_TIMEZONE } from "./demo/logins.ts";
 import { seedDemo } from "./demo/seed.ts";
 import { DEMO_INVENTORY } from "./inventory/demoAccount.ts";
 import { servePanel } from "./panel/server.ts";
 import type { DemoSession } from "./panel/session.ts";
 import { NoDatabaseError } from "./server/database.ts";
 import { startDevServer, type DevServer } from "./server/devServer.ts";
+import { warmUpRecognition } from "./server/fixtures.ts";
 import { startMetro } from "./web/metro.ts";
 
 /** Each has a database of its own, which stopping it drops. */
@@ -23,6 +27,7 @@ async function startDemo(): Promise<{ id: string; server: DevServer }> {
   const server = await startDevServer({ ticking: false, modelFolder: DEFAULT_MODEL_FOLDER });
   servers.add(server);
   await seedDemo(server);
+  if (hasModel(DEFAULT_MODEL_FOLDER)) await warmUpRecognition(server, DEMO_PEOPLE.manager);
   server.jobs.start();
   return { id: randomUUID(), server };
 }

@@ -82,18 +82,18 @@ test("a linked device takes a crew PIN, and returns to the PIN pad when idle", a
   const { page } = phone;
   await page.clock.install();
   await phone.signIn(manager);
-  await openTab(page, "Settings");
-  await press(page, /^Devices/);
+  await press(page, /^Add your crew/);
+  await press(page, "Add crew member");
+  await fillIn(page, { Name: "Test Crew", "4-digit PIN": "0482" });
+  await press(page, "Save");
+  await finishSheet(page, "Done");
+
+  await press(page, /^No shared device yet/);
   await press(page, "Link this device");
   await fillIn(page, { "Device name": "Line tablet" });
   await finishSheet(page, "Link");
   await expect(page.getByRole("button", { name: /^Line tablet/ })).toContainText("Synced just now");
 
-  await press(page, "Give your crew their PINs");
-  await press(page, "Add crew member");
-  await fillIn(page, { Name: "Test Crew", "4-digit PIN": "0482" });
-  await press(page, "Save");
-  await finishSheet(page, "Done");
   await press(page, "Back");
   await press(page, "Back");
   await press(page, "Switch person");

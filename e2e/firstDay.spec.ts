@@ -1,3 +1,4 @@
+import { warmUpRecognition } from "@holdline/dev/server/fixtures.ts";
 import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
 import { fillIn, finishSheet, openTab } from "./support/gestures.ts";
 import { expect, SERIALS, test } from "./support/index.ts";
@@ -7,6 +8,7 @@ import { crewOn } from "./support/kitchen.ts";
 test.use({ serverOptions: { now: "2027-03-01T16:45:00.000Z", modelFolder: DEFAULT_MODEL_FOLDER } });
 
 test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00 session", async ({
+  server,
   openPhone,
 }) => {
   const login = { email: "first.day@holdline.test", password: "a test password" };
@@ -43,6 +45,7 @@ test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00
     await expect(text(`Serial number ${SERIALS.blueTherm}`)).toBeVisible();
     await tap("Back");
 
+    await warmUpRecognition(server, login);
     await tap("Start session");
     await aimAt("poultry-leg");
     await capture(140);

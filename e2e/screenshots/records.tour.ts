@@ -28,7 +28,8 @@ test("the demo's week", async ({ server, openPhone }) => {
   await remote.signIn(DEMO_PEOPLE.franchisee);
   await franchisee.visit("", ["RestaurantPicker"]);
   await franchisee.named("Demo Airport").click();
-  await franchisee.visit("franchisee", ["Home", "Logs", "Alerts", "Settings"]);
+  await franchisee.visit("franchisee", ["Home", "Logs", "Settings", "Alerts"]);
+  await franchisee.peek("Alerts", { digest: franchisee.named("Demo Downtown") });
 });
 
 test("a day with one of everything", async ({ server, openPhone, page: desk }) => {

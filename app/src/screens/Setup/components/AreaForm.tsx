@@ -36,7 +36,9 @@ export function AreaForm({
   return (
     <>
       <form.AppField name="name">
-        {(field) => <field.Text label={t("area.name")} placeholder={t("area.example")} />}
+        {(field) => (
+          <field.Text label={t("area.name")} placeholder={t("area.example")} autoFocus={!area} />
+        )}
       </form.AppField>
       <form.AppField name="type">
         {(field) => (

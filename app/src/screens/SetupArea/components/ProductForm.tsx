@@ -54,7 +54,13 @@ export function ProductForm({ areaType, product, suggest, onSave }: ProductFormP
   return (
     <>
       <form.AppField name="name">
-        {(field) => <field.Text label={t("product.name")} placeholder={t("product.example")} />}
+        {(field) => (
+          <field.Text
+            label={t("product.name")}
+            placeholder={t("product.example")}
+            autoFocus={!product}
+          />
+        )}
       </form.AppField>
       {suggest?.(values.name)}
       {AREA_HOLDING[areaType] === null && (

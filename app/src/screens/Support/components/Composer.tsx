@@ -37,7 +37,7 @@ export function Composer({
       <Inline align="end">
         <Stack grow>
           <Input
-            kind="multiline"
+            kind="message"
             label={t("chat.message")}
             placeholder={t("chat.message")}
             value={draft?.text ?? ""}

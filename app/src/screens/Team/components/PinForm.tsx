@@ -45,7 +45,7 @@ export function PinForm({ member, onDone }: { member?: Member; onDone(): void })
     <>
       {!member && (
         <form.AppField name="name">
-          {(field) => <field.Text label={t("addCrew.name")} kind="name" />}
+          {(field) => <field.Text label={t("addCrew.name")} kind="name" autoFocus />}
         </form.AppField>
       )}
       <form.AppField name="pin">
