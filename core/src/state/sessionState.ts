@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { countedAt, entriesOf, standingReadings, type Entry } from "../facts/entry.ts";
-import { answersTo, opensAt, type Session } from "../setup/schedule.ts";
+import { answersTo, OPENS_EARLY_MIN, type Session } from "../setup/schedule.ts";
 import { productsOf, type Product, type SetupContent } from "../setup/setup.ts";
-import { laterOf, msBetween, type Instant } from "../time.ts";
+import { laterOf, MINUTE_MS, msBetween, type Instant } from "../time.ts";
 import { correctionOf, failuresIn, type Correction } from "./correction.ts";
 
 export const sessionStatusSchema = z.enum(["due", "in_progress", "submitted", "missed"]);
@@ -59,7 +59,7 @@ export function slotOf(session: Session, sessionId: string): Pick<Session, "dueA
 
 /** So that winding a phone's clock forward can't do tonight's session this morning. */
 export function isTooEarly({ dueAt }: Pick<Session, "dueAt">, at: Instant): boolean {
-  return dueAt !== null && msBetween(at, opensAt({ dueAt })) > 0;
+  return dueAt !== null && at < dueAt && msBetween(at, dueAt) > OPENS_EARLY_MIN * MINUTE_MS;
 }
 
 /** `log` holds at least the entries of the session's area and date. */

@@ -32,8 +32,10 @@ export async function inboxPage(
      from (select unnest($1::uuid[]) as recipient_id, $2::uuid as only_restaurant_id) listener,
      lateral (
        select ${ALERT_COLUMNS}, read, array[recipient_id] as recipient_ids
-       from inbox join alerts on alerts.id = alert_id
-       where recipient_id = listener.recipient_id and ${LISTENER_MAY_READ}
+       -- As a join, the planner expects few to be readable, and sorts the whole inbox.
+       from inbox, lateral (
+         select * from alerts where id = alert_id and ${LISTENER_MAY_READ} limit 1) alerts
+       where recipient_id = listener.recipient_id
          and (inbox.at, alert_id)
            < (coalesce((select at from alerts where id = $3), 'infinity'), $3)
        order by inbox.at desc, alert_id desc limit $4
@@ -54,9 +56,9 @@ export async function inboxPage(
 
 export async function markRead(sql: Sql, caller: Caller, ids: string[]): Promise<void> {
   await sql.run(
-    `update inbox set read = true from alerts
-     where alerts.id = any($2) and recipient_id = any($1)
-       and inbox.at = alerts.at and alert_id = alerts.id and not read`,
+    `update inbox set read = true
+     where recipient_id = any($1) and at >= (select min(at) from alerts where id = any($2))
+       and array[alert_id] <@ $2 and not read`,
     [recipientsOf(caller), ids],
   );
 }
