@@ -37,6 +37,8 @@ export const BUSY_AREAS: AreaPlan[] = (
 export const READINGS_PER_BUSY_DAY = BUSY_AREAS.length * PRODUCTS_PER_AREA * TIMES_OF_DAY.length;
 
 export type BusyRestaurant = Restaurant & { crew: PinCrew };
+const WRITERS = 4;
+
 export type HistoryPlan = { restaurants: number; days: number; onDay?(done: number): void };
 
 /**
@@ -59,12 +61,13 @@ export async function fillBusyHistory(
 
   const busyDay = await readFile(join(import.meta.dirname, "busyDay.sql"), "utf8");
   const named = ({ id, name }: { id: string; name: string }) => ({ id, name });
-  const places = JSON.stringify(
-    opened.map(({ setup, crew, manager }) => ({
-      setup,
-      crew: named(crew),
-      manager: named(manager),
-    })),
+  const places = opened.map(({ setup, crew, manager }) => ({
+    setup,
+    crew: named(crew),
+    manager: named(manager),
+  }));
+  const shares = Array.from({ length: Math.min(WRITERS, restaurants) }, (_, writer) =>
+    JSON.stringify(places.filter((_, place) => place % WRITERS === writer)),
   );
   for (const [index, date] of datesBetween(daysAfter(BUSY_DATE, 1 - days), BUSY_DATE).entries()) {
     const savedAt = instantAt(date, "00:00", "UTC");
@@ -73,7 +76,9 @@ export async function fillBusyHistory(
       opened.flatMap(({ setup }) => sessionsOn({ ...setup, savedAt }, date)),
     );
     // Not a named statement, whose plan would be one made for empty tables.
-    await db.pool.query(busyDay, [date, date < BUSY_DATE, places]);
+    await Promise.all(
+      shares.map((share) => db.pool.query(busyDay, [date, date < BUSY_DATE, share])),
+    );
     onDay?.(index + 1);
   }
   await db.pool.query("vacuum analyze");
