@@ -13,7 +13,7 @@ async function barriersOn(page: Page) {
 
 function clippedTextOn(page: Page) {
   return page
-    .locator("[dir=auto]:not([aria-hidden=true] *)")
+    .locator("[dir=auto]:not(input, [aria-hidden=true] *)")
     .evaluateAll((texts) =>
       texts
         .filter(

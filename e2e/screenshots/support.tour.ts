@@ -19,6 +19,7 @@ test("both ends of support", async ({ server, openPhone }) => {
   await staff.shoot("Support-staff");
 
   await kitchen.signIn(manager);
+  await customer.open("Home");
   await customer.visit("", ["Support"]);
   await customer.open("CallBack");
   await customer.field("support:callBack.phone").fill("312 555 0142");
