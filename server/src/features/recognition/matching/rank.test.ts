@@ -37,6 +37,22 @@ test.for([1, 2, 40])(
   },
 );
 
+test("in a scene unlike all the examples, a product is still known by its name", () => {
+  const NEW_PAN = SIZE - 2;
+  const area = [0, 1].map((food) => ({
+    ...knownBy(photosOf(food, 6)),
+    name: vector({ [FOODS + food]: 0.6, [SIZE - 1]: 1 }),
+  }));
+  const bestFor = (food) => {
+    const embedding = vector({ [NEW_PAN]: 1, [FOODS + food]: 0.2 });
+    return rank({ embedding, profile: embedding, foodChance: 1 }, area)[0];
+  };
+
+  expect(bestFor(1).product).toBe(area[1]);
+  expect(bestFor(1).confidence).toBeGreaterThan(MIN_CONFIDENCE);
+  expect(bestFor(45).confidence).toBeLessThan(0.1);
+});
+
 test("one example in ten that differs is ignored, but a second way of serving is not", () => {
   const usual = photosOf(0, 9);
 

@@ -20,6 +20,9 @@ export const CALIBRATION: Calibration = {
   },
 };
 
+/** The strangeness of a photo three times as far from a product's examples as they are apart. */
+const NEW_SCENE = Math.log(3);
+
 export type Ranked<Product> = { product: Product; confidence: number };
 
 export function acquaintanceIn({ experience }: Cues): Acquaintance {
@@ -35,13 +38,24 @@ export function weigh(cues: Cues, weights: Cues): number {
   );
 }
 
+/** Examples say nothing of a photo that is far from them all, as with new pans. Names still do. */
+function relevantCues(look: Look, products: Candidate[]): Cues[] {
+  const cues = cuesOf(look, products);
+  if (cues.some(({ experience, strangeness }) => experience > 0 && strangeness < NEW_SCENE))
+    return cues;
+  return cuesOf(
+    look,
+    products.map(({ name }) => ({ name, appearance: null })),
+  );
+}
+
 /** Every product with the chance that the photo shows it, best first. What is left of 1 is "none". */
 export function rank<Product extends Candidate>(
   look: Look,
   products: Product[],
   { which, whether }: Calibration = CALIBRATION,
 ): Ranked<Product>[] {
-  const cues = cuesOf(look, products);
+  const cues = relevantCues(look, products);
   const amongProducts = softmax(cues.map((own) => weigh(own, which)));
 
   return products
