@@ -9,7 +9,8 @@ export function Tally({ state }: { state: SessionState }): ReactNode {
   const readings = items.flatMap((item) => item.readings);
   const passed = readings.filter(({ inRange }) => inRange).length;
   const manual = readings.filter(({ source }) => source === "manual").length;
-  const toGo = remaining.length + corrections.filter(({ outcome }) => outcome === "open").length;
+  // The ring shows no tick while a correction still holds the submit back.
+  const toGo = remaining.length || corrections.filter(({ outcome }) => outcome === "open").length;
 
   return (
     <HeroCard title={t("summary.temped")} value={progress.done} target={progress.total} toGo={toGo}>
