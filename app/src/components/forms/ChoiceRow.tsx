@@ -3,9 +3,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GUTTER, RADIUS, TOUCH } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { pressable } from "../buttons/pressable.ts";
-import { Stack } from "../layout/Stack.tsx";
 import { Icon } from "../media/Icon.tsx";
-import { Text } from "../typography/Text.tsx";
+import { Captioned } from "../typography/Captioned.tsx";
 import type { ChoiceProps, Option } from "./choice.ts";
 
 type CheckRowProps = Omit<Option<unknown>, "value"> & {
@@ -43,14 +42,7 @@ function ChoiceRow({
         style={pressable(styles.body, disabled && !checked)}
       >
         <Icon name={MARKS[role][checked ? "on" : "off"]} tone={checked ? "primary" : "muted"} />
-        <Stack gap={0} grow>
-          <Text variant={caption ? "strong" : "body"}>{label}</Text>
-          {caption ? (
-            <Text variant="note" tone="muted">
-              {caption}
-            </Text>
-          ) : null}
-        </Stack>
+        <Captioned title={label} caption={caption} variant={caption ? "strong" : "body"} />
         {icon && <Icon name={icon} tone={tone ?? "muted"} />}
       </Pressable>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -5,8 +5,9 @@ import { GUTTER, RADIUS, TOUCH, type Ink, type Tone } from "#constants/theme.ts"
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { pressable } from "../buttons/pressable.ts";
 import { Icon, IconTile } from "../media/Icon.tsx";
+import { Captioned } from "../typography/Captioned.tsx";
 import { Text } from "../typography/Text.tsx";
-import { Inline, Stack } from "./Stack.tsx";
+import { Inline } from "./Stack.tsx";
 
 type RowProps = {
   icon?: IconName;
@@ -48,17 +49,9 @@ export function Row({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Stack gap={2} grow>
-        <Text variant="strong" struck={struck}>
-          {title}
-        </Text>
-        {caption ? (
-          <Text variant="note" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
+      <Captioned title={title} caption={caption} struck={struck}>
         {children ? <View style={styles.badges}>{children}</View> : null}
-      </Stack>
+      </Captioned>
       {value || detail ? (
         <View style={styles.figures}>
           {value ? (

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_GAP } from "#constants/theme.ts";
 import { Button, type Action } from "../buttons/Button.tsx";
-import { Text } from "../typography/Text.tsx";
-import { Inline, Stack } from "./Stack.tsx";
+import { Captioned } from "../typography/Captioned.tsx";
+import { Inline } from "./Stack.tsx";
 
 type SectionProps = { title: string; caption?: string; action?: Action; children?: ReactNode };
 
@@ -11,16 +11,7 @@ export function Section({ title, caption, action, children }: SectionProps): Rea
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <Inline>
-        <Stack gap={2} grow>
-          <Text variant="strong" role="heading">
-            {title}
-          </Text>
-          {caption ? (
-            <Text variant="note" tone="muted">
-              {caption}
-            </Text>
-          ) : null}
-        </Stack>
+        <Captioned title={title} caption={caption} role="heading" />
         {action && (
           <View style={styles.action}>
             <Button {...action} variant="plain" compact />

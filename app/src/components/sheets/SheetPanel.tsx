@@ -17,8 +17,8 @@ import { CARD_GAP, GUTTER, MAX_CONTENT_WIDTH, MOTION_MS, RADIUS } from "#constan
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { IconButton } from "../buttons/IconButton.tsx";
 import { Banner } from "../feedback/Banner.tsx";
-import { Inline, Stack } from "../layout/Stack.tsx";
-import { Text } from "../typography/Text.tsx";
+import { Inline } from "../layout/Stack.tsx";
+import { Captioned } from "../typography/Captioned.tsx";
 import { SheetContext } from "./SheetContext.ts";
 
 export type SheetProps = {
@@ -120,16 +120,7 @@ export function SheetPanel({
               >
                 {!headless && (
                   <Inline>
-                    <Stack gap={2} grow>
-                      <Text variant="title" role="heading">
-                        {title}
-                      </Text>
-                      {caption ? (
-                        <Text variant="note" tone="muted">
-                          {caption}
-                        </Text>
-                      ) : null}
-                    </Stack>
+                    <Captioned title={title} caption={caption} variant="title" role="heading" />
                     {onClose && (
                       <IconButton icon="close" label={t("actions.close")} onPress={requestClose} />
                     )}

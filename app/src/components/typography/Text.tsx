@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet } from "react-native";
 import { TYPE, type Ink } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 
-type TextProps = {
+export type TextProps = {
   variant?: keyof typeof TYPE;
   tone?: Ink;
   align?: "left" | "center" | "right";
