@@ -84,7 +84,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_ID,
-    // A backup restored onto another phone would send this phone's queue as its own.
+    // The log and the queue belong to this phone. modules/no-backup closes the other ways out.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
