@@ -1,20 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { fetchModel } from "@holdline/server/cli/fetchModel.ts";
-import {
-  DEFAULT_MODEL_FOLDER,
-  hasModel,
-} from "@holdline/server/features/recognition/model/files.ts";
+import { modelSettings, readSettings } from "@holdline/server/settings.ts";
 import getPort from "get-port";
 import { DEMO_FOODS } from "./demo/demoFoods.ts";
-import { DEMO_LOGINS, DEMO_PEOPLE, DEMO_TIMEZONE } from "./demo/logins.ts";
+import { DEMO_LOGINS, DEMO_TIMEZONE } from "./demo/logins.ts";
 import { seedDemo } from "./demo/seed.ts";
 import { DEMO_INVENTORY } from "./inventory/demoAccount.ts";
 import { servePanel } from "./panel/server.ts";
 import type { DemoSession } from "./panel/session.ts";
 import { NoDatabaseError } from "./server/database.ts";
 import { startDevServer, type DevServer } from "./server/devServer.ts";
-import { warmUpRecognition } from "./server/fixtures.ts";
 import { startMetro } from "./web/metro.ts";
+
+const { MODEL_FOLDER, HF_ENDPOINT } = readSettings(modelSettings);
 
 /** Each has a database of its own, which stopping it drops. */
 const servers = new Set<DevServer>();
@@ -24,10 +22,9 @@ async function stop(server: DevServer): Promise<void> {
 }
 
 async function startDemo(): Promise<{ id: string; server: DevServer }> {
-  const server = await startDevServer({ ticking: false, modelFolder: DEFAULT_MODEL_FOLDER });
+  const server = await startDevServer({ ticking: false, modelFolder: MODEL_FOLDER });
   servers.add(server);
   await seedDemo(server);
-  if (hasModel(DEFAULT_MODEL_FOLDER)) await warmUpRecognition(server, DEMO_PEOPLE.manager);
   server.jobs.start();
   return { id: randomUUID(), server };
 }
@@ -44,7 +41,7 @@ function printWelcome(panelUrl: string, apiUrl: string): void {
 }
 
 async function main(): Promise<void> {
-  await fetchModel(DEFAULT_MODEL_FOLDER).catch(({ message }: Error) =>
+  await fetchModel(MODEL_FOLDER, HF_ENDPOINT).catch(({ message }: Error) =>
     console.warn(`No recognition model (${message}), so products are picked from a list.`),
   );
   console.log("Seeding a week of demo history and building the app. The first build is slow.");

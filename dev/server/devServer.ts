@@ -1,16 +1,19 @@
+import "@holdline/server/timeZones.ts";
 import { join } from "node:path";
-import { instantSchema, type Instant } from "@holdline/core";
+import type { Instant } from "@holdline/core";
+import { loadEncoder } from "@holdline/server/features/recognition/encoder.ts";
 import { listen } from "@holdline/server/http/listen.ts";
 import { createServer, type Server, type ServerOptions } from "@holdline/server/server.ts";
-import { Hono } from "hono";
-import { cors } from "hono/cors";
 import { pino } from "pino";
 import { startInventory, type StandInInventory } from "../inventory/service.ts";
 import { fakePushSender, type FakePushSender } from "../push/sender.ts";
 import { movableClock, type MovableClock } from "./clock.ts";
 import { createScratchDatabase } from "./database.ts";
+import { withDevRoutes } from "./devRoutes.ts";
 
-export type DevServerOptions = Partial<Omit<ServerOptions, "clock">> & {
+export type DevServerOptions = Partial<Omit<ServerOptions, "clock" | "encoder">> & {
+  /** Where `npm run model` put the weights. Left out, recognition is off. */
+  modelFolder?: string;
   /** Any free one, if left out. */
   port?: number;
   clock?: MovableClock;
@@ -30,24 +33,20 @@ export type DevServer = Omit<Server, "close"> & {
   stop(): Promise<void>;
 };
 
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
-const allowBrowsers = cors({
-  origin: (origin) => (LOOPBACK_ORIGIN.test(origin) ? origin : null),
-  exposeHeaders: ["*"],
-  maxAge: 7200,
-});
-
 /** The real server on a clock that can be moved. Given no database, it makes one and drops it on `stop`. */
 export async function startDevServer(options: DevServerOptions = {}): Promise<DevServer> {
-  const { port = 0, clock = movableClock(), now, ticking = true, ...handedIn } = options;
+  const { port = 0, clock = movableClock(), now, ticking = true, modelFolder } = options;
+  const log = options.log ?? pino({ level: process.env.LOG_LEVEL ?? "warn" });
   if (now) clock.set(now);
   const database = options.databaseUrl
     ? { url: options.databaseUrl, drop: null }
     : await createScratchDatabase();
   const push = fakePushSender();
   const inventory = await startInventory();
+  const encoder = modelFolder ? await loadEncoder(modelFolder, log) : null;
 
   async function release(): Promise<void> {
+    encoder?.close();
     await inventory.stop();
     await database.drop?.();
   }
@@ -55,10 +54,11 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const { close, ...server } = await createServer({
     migrationsFolder: join(import.meta.dirname, "../../server/migrations"),
     jwtSecret: "known to everyone, for development only",
-    log: pino({ level: process.env.LOG_LEVEL ?? "warn" }),
     pushSender: push.around,
     inventoryUrl: inventory.url,
-    ...handedIn,
+    ...options,
+    log,
+    encoder,
     databaseUrl: database.url,
     clock,
   }).catch(async (error: unknown) => {
@@ -71,22 +71,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     await server.jobs.runDue();
   }
 
-  const app = new Hono()
-    // CORS slows every answer that it touches, and only a browser needs it.
-    .use((context, next) => (context.req.header("origin") ? allowBrowsers(context, next) : next()))
-    .get("/dev/clock", (context) => context.json({ now: clock.now() }))
-    .post("/dev/clock", async (context) => {
-      const to = instantSchema.safeParse((await context.req.json()).now).data;
-      if (!to)
-        return context.json(
-          { reason: "invalid_request", message: "now: not an ISO 8601 time" },
-          422,
-        );
-      await setClock(to);
-      return context.json({ now: clock.now() });
-    })
-    .all("*", (context) => server.app.fetch(context.req.raw, context.env));
-
+  const app = withDevRoutes(server.app, { now: clock.now, set: setClock });
   const http = await listen(app.fetch, "127.0.0.1", port).catch(async (error: unknown) => {
     await close();
     await release();

@@ -1,11 +1,13 @@
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
+import { resolve } from "node:path";
 import { endpoints } from "@holdline/core";
 import { createClient, send } from "@holdline/dev/server/client.ts";
 import { createScratchDatabase } from "@holdline/dev/server/database.ts";
 import { openRestaurant, signUp } from "@holdline/dev/server/fixtures.ts";
 import { afterAll, expect, test } from "vitest";
+import { DEFAULT_MODEL_FOLDER } from "#features/recognition/model/files.ts";
 import { relayDatabase } from "./test/databaseRelay.ts";
 import { deploy } from "./test/deployment.ts";
 
@@ -49,6 +51,13 @@ test("two that start together migrate once, share their sign-ins and have no dev
   } finally {
     await empty.drop();
   }
+});
+
+test("it listens only once it can recognize food", async () => {
+  const server = await start({ MODEL_FOLDER: resolve(DEFAULT_MODEL_FOLDER) });
+
+  expect(server.url).toBeDefined();
+  expect(messagesOf(server)[0]).toBe("Food recognition is ready");
 });
 
 test("on SIGTERM it ends its streams, answers what is under way, and exits", async () => {

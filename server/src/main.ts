@@ -2,6 +2,7 @@ import "./timeZones.ts";
 import { join } from "node:path";
 import { SECOND_MS, toInstant } from "@holdline/core";
 import { pino } from "pino";
+import { loadEncoder } from "#features/recognition/encoder.ts";
 import { listen, stopSignal } from "#http/listen.ts";
 import { createServer } from "./server.ts";
 import { readSettings, serverSettings } from "./settings.ts";
@@ -22,7 +23,7 @@ async function serveUntilStopped(): Promise<void> {
     jwtSecret: settings.JWT_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     inventoryUrl: settings.INVENTORY_URL,
-    modelFolder: settings.MODEL_FOLDER,
+    encoder: await loadEncoder(settings.MODEL_FOLDER, log),
     // The build puts them beside this file.
     migrationsFolder: join(import.meta.dirname, "migrations"),
     clock: { now: () => toInstant(Date.now()) },

@@ -18,7 +18,7 @@ import { getCalendars } from "expo-localization";
 
 type Polyfilled = { __setDefaultTimeZone?(zone: string): void };
 
-// The polyfill can't see the phone's zone, and would take it for UTC.
+// The polyfill would ask Hermes for the phone's zone, and Hermes misses some of iOS's names.
 const [{ timeZone }] = getCalendars();
 try {
   if (timeZone) (Intl.DateTimeFormat as Polyfilled).__setDefaultTimeZone?.(timeZone);

@@ -2,6 +2,7 @@ import PQueue from "p-queue";
 import type { Logger } from "pino";
 import { decodePhoto } from "#features/media/decodePhoto.ts";
 import { ApiError } from "#http/ApiError.ts";
+import { hasModel } from "./model/files.ts";
 import type { Look } from "./model/look.ts";
 import type { AnswerTo, Task } from "./model/recognitionWorker.ts";
 import { IMAGE_SIDE } from "./model/siglip.ts";
@@ -16,6 +17,8 @@ const PRIORITY = { live: 2, name: 1, example: 0 };
 
 /** The model, off the event loop and behind a queue. */
 export type Encoder = {
+  /** Settles once the model has loaded, or has failed to. */
+  started: Promise<unknown>;
   /** For someone who is waiting: it goes first, or is refused at once. */
   lookNow(photo: Buffer, abandoned?: AbortSignal): Promise<Look>;
   lookWhenIdle(photo: Buffer): Promise<Look>;
@@ -33,6 +36,20 @@ export function pixelsOf(photo: Buffer): Promise<Pixels> {
       .raw()
       .toBuffer(),
   );
+}
+
+/** A server awaits this before it listens, or its first captures would outlast the phones' patience. */
+export async function loadEncoder(modelFolder: string, log: Logger): Promise<Encoder | null> {
+  if (!hasModel(modelFolder)) {
+    log.warn(
+      { modelFolder },
+      "Food recognition is off: there are no weights. Run `npm run model`, then restart.",
+    );
+    return null;
+  }
+  const encoder = startEncoder(modelFolder, log);
+  await encoder.started;
+  return encoder;
 }
 
 /** Returns at once; the model loads in the background. */
@@ -74,6 +91,7 @@ export function startEncoder(modelFolder: string, log: Logger): Encoder {
   }
 
   return {
+    started: Promise.allSettled([worker.ready]),
     async lookNow(photo, abandoned) {
       if (livePhotos >= MAX_LIVE_PHOTOS) throw new ApiError("recognition_busy");
       livePhotos++;

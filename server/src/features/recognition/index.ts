@@ -3,24 +3,24 @@ import type { Feature } from "#features/feature.ts";
 import type { PhotoStore } from "#features/media/photoStore.ts";
 import type { Base } from "#http/base.ts";
 import { createCandidates } from "./candidates.ts";
-import { startEncoder } from "./encoder.ts";
+import type { Encoder } from "./encoder.ts";
 import { addExample, removeExample } from "./examples.ts";
-import { createRecall, type Recall } from "./knowledge.ts";
-import { createLearner, type Engine } from "./learner.ts";
-import { hasModel } from "./model/files.ts";
+import { createRecall } from "./knowledge.ts";
+import { createLearner } from "./learner.ts";
 import { recognitionRoutes } from "./routes.ts";
 
-/** What an entry point may hand in. */
+/** What an entry point hands in. */
 export type RecognitionOptions = {
-  /** Where `npm run model` put the weights. Left out, recognition is off. */
-  modelFolder?: string;
+  /** Null turns recognition off. The feature closes it. */
+  encoder: Encoder | null;
 };
 
 type Parts = Base & RecognitionOptions & { photos: PhotoStore };
 
 export function recognitionFeature(parts: Parts): Feature {
-  const recall = createRecall(parts.db);
-  const engine = startEngine(parts, recall);
+  const { db, encoder } = parts;
+  const recall = createRecall(db);
+  const engine = encoder && { encoder, candidatesIn: createCandidates(db, encoder, recall) };
   const learner = engine && createLearner(parts, engine);
 
   return {
@@ -41,21 +41,8 @@ export function recognitionFeature(parts: Parts): Feature {
 
     async close() {
       const stopped = learner?.stop();
-      engine?.encoder.close();
+      encoder?.close();
       await stopped;
     },
   };
-}
-
-function startEngine({ modelFolder, db, log }: Parts, recall: Recall): Engine | null {
-  if (modelFolder === undefined) return null;
-  if (!hasModel(modelFolder)) {
-    log.warn(
-      { modelFolder },
-      "Food recognition is off: there are no weights. Run `npm run model`, then restart.",
-    );
-    return null;
-  }
-  const encoder = startEncoder(modelFolder, log);
-  return { encoder, candidatesIn: createCandidates(db, encoder, recall) };
 }

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { extname, join } from "node:path";
 import type { AnswerTo, Task } from "./recognitionWorker.ts";
 
-const HUNG_AFTER_MS = 30_000;
+const HUNG_AFTER_MS = { loading: 120_000, working: 30_000 };
 const LAST_WORDS_LENGTH = 2000;
 
 // The worker lies beside this file in the source, and beside the bundle in a build.
@@ -34,9 +34,12 @@ export function startWorker(modelFolder: string): WorkerProcess {
   child.stderr?.on("data", (text) => (lastWords = `${lastWords}${text}`.slice(-LAST_WORDS_LENGTH)));
   child.on("close", (code, signal) => life.abort(`Ended with ${signal ?? code}. ${lastWords}`));
 
-  const nextMessage = () => once(child, "message", { signal: life.signal });
   const kill = () => void child.kill("SIGKILL");
-  const ready = nextMessage();
+  const nextMessage = (withinMs: number) => {
+    const watchdog = setTimeout(kill, withinMs);
+    return once(child, "message", { signal: life.signal }).finally(() => clearTimeout(watchdog));
+  };
+  const ready = nextMessage(HUNG_AFTER_MS.loading);
 
   return {
     pid: child.pid,
@@ -44,9 +47,8 @@ export function startWorker(modelFolder: string): WorkerProcess {
     ended: life.signal,
     async ask(task) {
       await ready;
-      const watchdog = setTimeout(kill, HUNG_AFTER_MS);
       child.send(task);
-      const [answer] = await nextMessage().finally(() => clearTimeout(watchdog));
+      const [answer] = await nextMessage(HUNG_AFTER_MS.working);
       return answer;
     },
     kill,
