@@ -11,6 +11,8 @@ export type Sql = {
   one<Row>(text: string, values?: unknown[]): Promise<Row>;
   /** Gives the number of rows affected. */
   run(text: string, values?: unknown[]): Promise<number>;
+  /** For a write whose result nobody needs. A transaction waits for it only at its commit. */
+  send(text: string, values?: unknown[]): Promise<void>;
 };
 
 /** Statements that aren't awaited one by one share a round trip, and still run in the order given. */
@@ -44,10 +46,14 @@ function camelCase(column: string): string {
   return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
-function sqlOver(client: () => pg.Pool | pg.PoolClient): Sql {
-  const query = (text: string, values: unknown[] = []) =>
-    client().query({ name: statementOf(text).name, text, values, rowMode: "array" });
+type Query = (text: string, values?: unknown[]) => Promise<pg.QueryArrayResult>;
 
+function queryOn(client: pg.Pool | pg.PoolClient): Query {
+  return (text, values) =>
+    client.query({ name: statementOf(text).name, text, rowMode: "array" }, values);
+}
+
+function sqlOver(query: Query): Sql {
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const result = await query(text, values);
     const keys = (statementOf(text).keys ??= result.fields.map(({ name }) => camelCase(name)));
@@ -63,6 +69,7 @@ function sqlOver(client: () => pg.Pool | pg.PoolClient): Sql {
       return row;
     },
     run: async (text, values) => (await query(text, values)).rowCount ?? 0,
+    send: async (text, values) => void (await query(text, values)),
   };
 }
 
@@ -91,19 +98,32 @@ export function openDatabase(url: string, log: Logger): Database {
 
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
+    const query = queryOn(client);
     const effects: (() => void)[] = [];
-    // When one of several branches fails, the others mustn't go on outside the transaction.
+    const sent: Promise<unknown>[] = [];
     let ended = false;
-    const sql = sqlOver(() => (ended ? assert.fail("The transaction has ended") : client));
+    // When one of several branches fails, the others mustn't go on outside the transaction.
+    const queryWithin: Query = (text, values) =>
+      ended ? assert.fail("The transaction has ended") : query(text, values);
+    const tx: Transaction = {
+      ...sqlOver(queryWithin),
+      async send(text, values) {
+        const answer = queryWithin(text, values);
+        sent.push(answer);
+        answer.catch(() => {});
+      },
+      afterCommit: (effect) => effects.push(effect),
+    };
+
     let result: Result;
     try {
-      [, result] = await Promise.all([
-        client.query("begin"),
-        work({ ...sql, afterCommit: (effect) => effects.push(effect) }),
-      ]).finally(() => (ended = true));
-      await client.query("commit");
+      await tx.send("begin");
+      result = await work(tx).finally(() => (ended = true));
+      await Promise.all([...sent, query("commit")]);
     } catch (error) {
-      await client.query("rollback").then(() => client.release(), client.release);
+      await query("rollback").then(() => client.release(), client.release);
+      // If a write failed, that is why all that followed it did.
+      await Promise.all(sent);
       throw error;
     }
     client.release();
@@ -111,7 +131,7 @@ export function openDatabase(url: string, log: Logger): Database {
     return result;
   }
 
-  return { ...sqlOver(() => pool), pool, transaction, close: () => pool.end() };
+  return { ...sqlOver(queryOn(pool)), pool, transaction, close: () => pool.end() };
 }
 
 export function violatesUnique(error: unknown): error is pg.DatabaseError {

@@ -46,6 +46,22 @@ describe("a replay", () => {
   });
 });
 
+test("of two areas that begin an extra check under one id at once, only one gets it", async () => {
+  const kitchens = [await openKitchen(server), await openKitchen(server)];
+  const params = { id: randomUUID() };
+  const starts = await Promise.allSettled(
+    kitchens.map(({ manager, session: { areaId, date } }) =>
+      manager.api.recordStart({
+        params,
+        body: { id: randomUUID(), at: TEST_MORNING, areaId, date },
+      }),
+    ),
+  );
+  expect(starts.map(({ status }) => status).sort()).toEqual(["fulfilled", "rejected"]);
+  const feeds = await Promise.all(kitchens.map((kitchen) => pull(kitchen)));
+  expect(feeds.flatMap(({ entries }) => entries)).toHaveLength(1);
+});
+
 test.each(["update facts set kind = 'void'", "delete from facts", "truncate pairings"])(
   "the database refuses: %s",
   async (statement) => {

@@ -19,7 +19,7 @@ import type { Caller } from "#http/caller.ts";
 import { checkSender, reasonToHold, wasPermitted } from "./authority.ts";
 import { backgroundOf, type Background } from "./background.ts";
 import { digestOf } from "./digest.ts";
-import { locate, type Place } from "./locate.ts";
+import { areaDayOf, locate, type Place } from "./locate.ts";
 import { appendEntry } from "./queries.ts";
 import { holdsWorkOn, setAside, type Delivery } from "./setAside.ts";
 
@@ -103,10 +103,12 @@ function priorJudgement({ priorEntry, priorRefusal }: Background): Judgement | n
 type Hearing = Delivery & Place & { background: Background; log: readonly Entry[] };
 
 async function prepareHearing(tx: Transaction, delivery: Delivery): Promise<Hearing> {
-  const place = await locate(tx, delivery.fact);
-  const [background, log] = await Promise.all([
-    backgroundOf(tx, delivery.fact, place.session.restaurantId),
-    areaDayLog(tx, place.session),
+  const day = await areaDayOf(tx, delivery.fact);
+  // The locks go first, so that the rest is read under them.
+  const [place, background, log] = await Promise.all([
+    locate(tx, delivery.fact, day),
+    backgroundOf(tx, delivery.fact, day.restaurantId),
+    areaDayLog(tx, day),
   ]);
   return { ...delivery, ...place, background, log };
 }

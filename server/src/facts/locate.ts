@@ -8,50 +8,60 @@ import {
   type SessionFact,
   type Setup,
 } from "@holdline/core";
+import { LRUCache } from "lru-cache";
 import type { Sql } from "#db/database.ts";
 import { setupVersion } from "#db/setupSnapshots.ts";
+import type { AreaDay } from "#features/sessions/areaDayLog.ts";
 import { saveSessions } from "#features/sessions/plan.ts";
-import { lockSession, type SessionRow } from "#features/sessions/queries.ts";
+import { findSession, lockSession, type PlannedSession } from "#features/sessions/queries.ts";
 import { ApiError, found } from "#http/ApiError.ts";
 
 export type Place = {
-  session: SessionRow;
+  session: PlannedSession;
   latestSetup: Setup;
   /** The version that the fact names, if the restaurant has it. */
   namedSetup: Setup | null;
 };
 
-/** Finds a fact's session and locks its restaurant, whose facts are then stored one at a time. */
-export async function locate(sql: Sql, fact: SessionFact): Promise<Place> {
-  const [locked, planned] = await Promise.all([
-    lockRestaurantOf(sql, fact),
-    lockSession(sql, fact.sessionId),
-  ]);
-  const restaurant = found(locked);
-  const named = fact.setupVersion ?? restaurant.version;
-  const setups = {
-    latestSetup: await setupVersion(sql, restaurant.id, restaurant.version),
-    namedSetup: named > restaurant.version ? null : await setupVersion(sql, restaurant.id, named),
-  };
+/** A session's id never passes to another area or date. */
+const areaDays = new LRUCache<string, AreaDay>({ max: 50_000 });
 
-  if (planned || fact.kind !== "start") return { session: found(planned), ...setups };
-  await saveSessions(sql, [sessionStartedBy(fact, setups)]);
-  return { session: found(await lockSession(sql, fact.sessionId)), ...setups };
+export async function areaDayOf(sql: Sql, fact: SessionFact): Promise<AreaDay> {
+  const known = areaDays.get(fact.sessionId) ?? (await findSession(sql, fact.sessionId));
+  if (known) {
+    areaDays.set(fact.sessionId, known);
+    return known;
+  }
+  if (fact.kind !== "start") throw new ApiError("not_found");
+  return found(
+    await sql.first<AreaDay>(
+      "select restaurant_id, id as area_id, $2::date as date from areas where id = $1",
+      [fact.areaId, fact.date],
+    ),
+  );
 }
 
-function lockRestaurantOf(
-  sql: Sql,
-  fact: SessionFact,
-): Promise<{ id: string; version: number } | undefined> {
-  return sql.first(
-    `select id, setup_version as version from restaurants
-     where id = coalesce(
-       (select restaurant_id from sessions
-        where id = coalesce((select session_id from former_sessions where id = $1), $1)),
-       (select restaurant_id from areas where id = $2))
-     for no key update`,
-    [fact.sessionId, fact.kind === "start" ? fact.areaId : null],
-  );
+/** Finds a fact's session and locks its restaurant, whose facts are then stored one at a time. */
+export async function locate(sql: Sql, fact: SessionFact, day: AreaDay): Promise<Place> {
+  const { restaurantId } = day;
+  const [{ version }, planned] = await Promise.all([
+    sql.one<{ version: number }>(
+      "select setup_version as version from restaurants where id = $1 for no key update",
+      [restaurantId],
+    ),
+    lockSession(sql, fact.sessionId),
+  ]);
+  const named = fact.setupVersion ?? version;
+  const setups = {
+    latestSetup: await setupVersion(sql, restaurantId, version),
+    namedSetup: named > version ? null : await setupVersion(sql, restaurantId, named),
+  };
+
+  if (!planned && fact.kind === "start") await saveSessions(sql, [sessionStartedBy(fact, setups)]);
+  const session = found(planned ?? (await lockSession(sql, fact.sessionId)));
+  // Another start took the id while this one waited for the lock.
+  if (session.areaId !== day.areaId || session.date !== day.date) throw new ApiError("id_taken");
+  return { session, ...setups };
 }
 
 /** Work on a time that has since left the schedule is kept as an extra check. */

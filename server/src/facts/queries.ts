@@ -2,7 +2,7 @@ import { countedAt, photoKeyOf, type Entry, type LocalDate } from "@holdline/cor
 import type { Sql } from "#db/database.ts";
 
 export async function appendEntry(sql: Sql, entry: Entry, digest: string): Promise<void> {
-  await sql.run(
+  await sql.send(
     `with counter as (
        update restaurants set last_position = last_position + 1 where id = $2 returning last_position
      )

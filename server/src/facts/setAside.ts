@@ -20,7 +20,7 @@ export async function setAside(
   { fact, arrival }: Delivery,
   { standing, reason }: Why,
 ): Promise<void> {
-  await sql.run(
+  await sql.send(
     `insert into set_aside_facts
        (id, standing, restaurant_id, reason, received_at, device_time, digest, fact)
      values ($1, $2, $3, $4, $5, $6, $7, $8)`,

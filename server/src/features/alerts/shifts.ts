@@ -13,7 +13,7 @@ export type ShiftChange = {
 };
 
 export async function changeShift(sql: Sql, change: ShiftChange, now: Instant): Promise<void> {
-  await sql.run(
+  await sql.send(
     `insert into shifts (restaurant_id, user_id, on_shift, since)
      select restaurant_id, user_id, $3, $4 from memberships
      where user_id = $1 and restaurant_id = coalesce($2, restaurant_id)

@@ -56,11 +56,11 @@ export function entriesAwaitingApproval(sql: Sql, restaurantId: string): Promise
 }
 
 export async function awaitApproval(sql: Sql, { id, restaurantId }: Entry): Promise<void> {
-  await sql.run("insert into awaiting_approval values ($1, $2)", [id, restaurantId]);
+  await sql.send("insert into awaiting_approval values ($1, $2)", [id, restaurantId]);
 }
 
 export async function stopAwaitingApproval(sql: Sql, readingId: string): Promise<void> {
-  await sql.run("delete from awaiting_approval where reading_id = $1", [readingId]);
+  await sql.send("delete from awaiting_approval where reading_id = $1", [readingId]);
 }
 
 export async function countHeldFacts(sql: Sql, restaurantId: string): Promise<number> {

@@ -20,15 +20,24 @@ export type LearnedExample = DatedLook & Pick<Example, "id" | "photoKey"> & { ma
 
 const COLUMNS = "id, restaurant_id, product_id, area_id, photo_key, at";
 
-/** Gives its id, which is an earlier one's if the product already has this photo. */
-export async function addExample(sql: Sql, example: Example): Promise<{ id: string }> {
+/** If the product already has this photo, that example is renewed and keeps its id. */
+export async function addExample(sql: Sql, example: Example): Promise<void> {
   const { id, restaurantId, productId, areaId, photoKey, at } = example;
-  return sql.one(
+  await sql.send(
     `insert into examples (${COLUMNS}) values ($1, $2, $3, $4, $5, $6)
-     on conflict (product_id, photo_key) do update set at = excluded.at
-     returning id`,
+     on conflict (product_id, photo_key) do update set at = excluded.at`,
     [id, restaurantId, productId, areaId, photoKey, at],
   );
+}
+
+export function findExampleWith(
+  sql: Sql,
+  { productId, photoKey }: Example,
+): Promise<{ id: string } | undefined> {
+  return sql.first("select id from examples where product_id = $1 and photo_key = $2", [
+    productId,
+    photoKey,
+  ]);
 }
 
 export function findExample(sql: Sql, id: string): Promise<Example | undefined> {

@@ -7,7 +7,13 @@ import { authorize } from "#http/access.ts";
 import { ApiError, found } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
 import { createRoutes, serve, type Routes } from "#http/routes.ts";
-import { addExample, findExample, recentExamples, removeExample } from "./examples.ts";
+import {
+  addExample,
+  findExample,
+  findExampleWith,
+  recentExamples,
+  removeExample,
+} from "./examples.ts";
 import { summarize, type Recall } from "./knowledge.ts";
 import type { Engine, Learner } from "./learner.ts";
 import { rank } from "./matching/rank.ts";
@@ -65,14 +71,16 @@ export function recognitionRoutes(parts: Parts): Routes {
 
   serve(routes, endpoints.teachProduct, async ({ caller, params, file }) => {
     const { restaurantId } = await authorize(db, caller, "manage", "product", params.id);
-    const added = await addExample(db, {
+    const example = {
       id: randomUUID(),
       restaurantId,
       productId: params.id,
       areaId: null,
       photoKey: await keepPhoto(parts, file, restaurantId),
       at: clock.now(),
-    });
+    };
+    await addExample(db, example);
+    const added = found(await findExampleWith(db, example));
     learner?.catchUp();
     return added;
   });

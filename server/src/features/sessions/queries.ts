@@ -18,7 +18,8 @@ type StoredState = Pick<
   | "signedOffAt"
   | "signedOffBy"
 >;
-export type SessionRow = Session & StoredState & { restaurantId: string };
+export type PlannedSession = Session & { restaurantId: string };
+export type SessionRow = PlannedSession & StoredState;
 
 export const UNTOUCHED: StoredState = {
   startedAt: null,
@@ -31,9 +32,9 @@ export const UNTOUCHED: StoredState = {
   signedOffBy: null,
 };
 
-const COLUMNS = `id, restaurant_id, area_id, date, due_at, deadline, formerly, started_at,
-  submitted_at, submitted_by, synced_at, on_time_by_device_clock, held_up_by_retemp,
-  signed_off_at, signed_off_by`;
+const PLAN_COLUMNS = "id, restaurant_id, area_id, date, due_at, deadline, formerly";
+const COLUMNS = `${PLAN_COLUMNS}, started_at, submitted_at, submitted_by, synced_at,
+  on_time_by_device_clock, held_up_by_retemp, signed_off_at, signed_off_by`;
 
 export function summarize(
   { formerly, ...row }: Session & StoredState,
@@ -60,14 +61,14 @@ export function sessionRows(
   );
 }
 
-const BY_ANY_ID = `select ${COLUMNS} from sessions
+const BY_ANY_ID = `from sessions
   where id = coalesce((select session_id from former_sessions where id = $1), $1)`;
 
 export function findSession(sql: Sql, id: string): Promise<SessionRow | undefined> {
-  return sql.first(BY_ANY_ID, [id]);
+  return sql.first(`select ${COLUMNS} ${BY_ANY_ID}`, [id]);
 }
 
 /** Keeps the sweep from calling a session missed while its submit is being stored. */
-export function lockSession(sql: Sql, id: string): Promise<SessionRow | undefined> {
-  return sql.first(`${BY_ANY_ID} for no key update`, [id]);
+export function lockSession(sql: Sql, id: string): Promise<PlannedSession | undefined> {
+  return sql.first(`select ${PLAN_COLUMNS} ${BY_ANY_ID} for no key update`, [id]);
 }

@@ -29,7 +29,7 @@ export async function storeState(
   restaurantId: string,
   state: SessionState,
 ): Promise<void> {
-  await sql.run(
+  await sql.send(
     `update sessions set deadline = $2, started_at = $3, submitted_at = $4, submitted_by = $5,
        synced_at = $6, on_time_by_device_clock = $7, held_up_by_retemp = $8, items_done = $9,
        items_total = $10, signed_off_at = $11, signed_off_by = $12
@@ -59,7 +59,7 @@ async function storeCorrections(
 ): Promise<void> {
   const { corrections, entries } = state;
   if (corrections.length > 0) {
-    await sql.run(
+    await sql.send(
       `insert into corrections (restaurant_id, reading_id, deadline, settled)
        select $1, * from unnest($2::uuid[], $3::timestamptz[], $4::boolean[])
        on conflict (reading_id) do update set settled = excluded.settled
@@ -74,6 +74,6 @@ async function storeCorrections(
   }
   const voided = entries.flatMap((entry) => (entry.kind === "void" ? entry.readingId : []));
   if (voided.length > 0) {
-    await sql.run("update corrections set settled = true where reading_id = any($1)", [voided]);
+    await sql.send("update corrections set settled = true where reading_id = any($1)", [voided]);
   }
 }
