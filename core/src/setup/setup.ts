@@ -82,10 +82,16 @@ export function findArea(setup: SetupContent, areaId: string): Area | undefined 
   return setup.areas.find((area) => area.id === areaId);
 }
 
+/** A setup never changes, and each fact asks for its area's products out of up to thousands. */
+const productIndexes = new WeakMap<Product[], Map<string, Product>>();
+
 /** The area's active products, in its order. */
 export function productsOf(setup: SetupContent, areaId: string): Product[] {
-  const byId = new Map(setup.products.map((product) => [product.id, product]));
+  const { products } = setup;
+  const byId =
+    productIndexes.get(products) ?? new Map(products.map((product) => [product.id, product]));
+  productIndexes.set(products, byId);
   return (findArea(setup, areaId)?.productIds ?? [])
-    .flatMap((id) => byId.get(id) ?? [])
-    .filter((product) => product.active);
+    .map((id) => byId.get(id))
+    .filter((product): product is Product => product?.active === true);
 }
