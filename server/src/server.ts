@@ -1,6 +1,7 @@
 import type { Clock } from "@holdline/core";
 import type { Logger } from "pino";
 import { openDatabase, type Database } from "#db/database.ts";
+import { createGroupCommit } from "#db/groupCommit.ts";
 import { migrate } from "#db/migrate.ts";
 import { openSignals } from "#db/signals.ts";
 import { feedRoutes } from "#facts/feedRoutes.ts";
@@ -76,7 +77,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     catalogFeature(parts),
     supportFeature({ ...parts, alerts }),
   ];
-  const factParts = { ...parts, entryListeners: features.flatMap(({ onEntry }) => onEntry ?? []) };
+  const factParts = {
+    ...parts,
+    groupCommit: createGroupCommit(db),
+    entryListeners: features.flatMap(({ onEntry }) => onEntry ?? []),
+  };
   const factRoutes = [kitchenRoutes(factParts), managerRoutes(factParts), feedRoutes(parts)];
   const jobs = createJobRunner(
     features.flatMap((feature) => feature.jobs ?? []),

@@ -57,7 +57,11 @@ function sqlOver(query: Query): Sql {
   async function rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
     const result = await query(text, values);
     const keys = (statementOf(text).keys ??= result.fields.map(({ name }) => camelCase(name)));
-    return result.rows.map((row) => Object.fromEntries(keys.map((key, i) => [key, row[i]])) as Row);
+    return result.rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, column) => (row[key] = cells[column]));
+      return row as Row;
+    });
   }
 
   return {

@@ -8,6 +8,7 @@ import {
   type Refusal,
 } from "@holdline/core";
 import { violatesUnique, type Transaction } from "#db/database.ts";
+import type { GroupCommit } from "#db/groupCommit.ts";
 import { setupVersion } from "#db/setupSnapshots.ts";
 import { RESTAURANT_CHANGED } from "#db/signals.ts";
 import type { EntryListener } from "#features/feature.ts";
@@ -23,7 +24,7 @@ import { areaDayOf, locate, type Place } from "./locate.ts";
 import { appendEntry } from "./queries.ts";
 import { holdsWorkOn, setAside, type Delivery } from "./setAside.ts";
 
-export type FactParts = Base & { entryListeners: EntryListener[] };
+export type FactParts = Base & { groupCommit: GroupCommit; entryListeners: EntryListener[] };
 
 /** A refusal is an outcome, not an error: it is committed, so that a replay gets the same one. */
 type Outcome = Judgement | { heldSince: Instant };
@@ -38,14 +39,14 @@ export async function acceptFact(
   delivery: Delivery,
 ): Promise<Receipt> {
   const factId = delivery.fact.id;
-  const outcome = await parts.db
-    .transaction((tx) => receive(parts, tx, caller, delivery))
-    .catch((error: unknown) => {
-      // Only two restaurants' facts can race for one id; within one, the lock makes them take turns.
-      throw violatesUnique(error) && error.table?.endsWith("facts")
-        ? new ApiError("id_taken")
-        : error;
-    });
+  const outcome = await holdHearing(parts, delivery, (tx, hearing) =>
+    receive(parts, tx, caller, hearing),
+  ).catch((error: unknown) => {
+    // Only two restaurants' facts can race for one id; within one, the lock makes them take turns.
+    throw violatesUnique(error) && error.table?.endsWith("facts")
+      ? new ApiError("id_taken")
+      : error;
+  });
 
   if ("heldSince" in outcome)
     return { factId, standing: "held", receivedAt: outcome.heldSince, entry: null };
@@ -60,8 +61,7 @@ export async function acceptFact(
 
 /** Judges a held fact that a manager vouches for, as of its first arrival. */
 export function releaseFact(parts: FactParts, delivery: Delivery): Promise<void> {
-  return parts.db.transaction(async (tx) => {
-    const hearing = await prepareHearing(tx, delivery);
+  return holdHearing(parts, delivery, async (tx, hearing) => {
     if (priorJudgement(hearing.background)) return;
     await record(parts, tx, hearing, await hear(tx, hearing));
   });
@@ -71,9 +71,8 @@ async function receive(
   parts: FactParts,
   tx: Transaction,
   caller: Caller,
-  delivery: Delivery,
+  hearing: Hearing,
 ): Promise<Outcome> {
-  const hearing = await prepareHearing(tx, delivery);
   const { fact, arrival, session, background } = hearing;
   const { restaurantId } = session;
   checkSender(fact, caller, restaurantId, background);
@@ -88,7 +87,7 @@ async function receive(
     FOR_WANT_OF_OTHERS.includes(judgement.refusal) && (await holdsWorkOn(tx, restaurantId, fact));
   const reason = reasonToHold(background) ?? (followsHeld ? "follows_held" : null);
   if (reason) {
-    await setAside(tx, restaurantId, delivery, { standing: "held", reason });
+    await setAside(tx, restaurantId, hearing, { standing: "held", reason });
     return { heldSince: arrival.receivedAt };
   }
   await record(parts, tx, hearing, judgement);
@@ -102,15 +101,21 @@ function priorJudgement({ priorEntry, priorRefusal }: Background): Judgement | n
 
 type Hearing = Delivery & Place & { background: Background; log: readonly Entry[] };
 
-async function prepareHearing(tx: Transaction, delivery: Delivery): Promise<Hearing> {
-  const day = await areaDayOf(tx, delivery.fact);
-  // The locks go first, so that the rest is read under them.
-  const [place, background, log] = await Promise.all([
-    locate(tx, delivery.fact, day),
-    backgroundOf(tx, delivery.fact, day.restaurantId),
-    areaDayLog(tx, day),
-  ]);
-  return { ...delivery, ...place, background, log };
+async function holdHearing<Result>(
+  { db, groupCommit }: FactParts,
+  { fact, arrival }: Delivery,
+  decide: (tx: Transaction, hearing: Hearing) => Promise<Result>,
+): Promise<Result> {
+  const day = await areaDayOf(db, fact);
+  return groupCommit(day.restaurantId, async (tx) => {
+    // The locks go first, so that the rest is read under them.
+    const [{ session, latestSetup, namedSetup }, background, log] = await Promise.all([
+      locate(tx, fact, day),
+      backgroundOf(tx, fact, day.restaurantId),
+      areaDayLog(tx, day),
+    ]);
+    return decide(tx, { fact, arrival, session, latestSetup, namedSetup, background, log });
+  });
 }
 
 async function hear(tx: Transaction, hearing: Hearing): Promise<Judgement> {

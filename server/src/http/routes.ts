@@ -54,7 +54,7 @@ export function serve<const E extends Endpoint>(
       context.req.valid(part as never) as Record<string, unknown> | undefined;
     const fields = valid("form");
     const answer = await handle({
-      caller: context.var.caller,
+      caller: context.get("caller"),
       params: valid("param"),
       query: valid("query"),
       body: valid("json"),
@@ -106,7 +106,7 @@ function bodyContent({
 
 function admit(callers: Caller["kind"] | "userOrDevice" = "user"): MiddlewareHandler<RouteEnv> {
   return async (context, next) => {
-    const caller = await context.var.identify();
+    const caller = await context.get("identify")();
     if (callers !== "userOrDevice" && callers !== caller.kind) throw new ApiError("forbidden");
     context.set("caller", caller);
     await next();
