@@ -39,6 +39,7 @@ test("a linked inventory fills the catalog, and its items join an area", async (
   await press(page, /^Hot line/);
   await press(page, "From catalog");
   await press(page, /^Link inventory account/);
+  await expect(page.getByLabel("Access key")).toHaveAttribute("autocomplete", "off");
   await fillIn(page, { "Account ID": account.login.accountId, "Access key": "wrong" });
   await press(page, "Link account");
   await expect(page.getByRole("alert")).toContainText("didn’t accept the account ID or key");

@@ -1,5 +1,10 @@
 import { SUPPORT_PAGE_SIZE } from "@holdline/core";
-import { hireSupport, openRestaurant, writeToSupport } from "@holdline/dev/server/fixtures.ts";
+import {
+  hireSupport,
+  openRestaurant,
+  signInAgain,
+  writeToSupport,
+} from "@holdline/dev/server/fixtures.ts";
 import { fillIn, finishSheet, openTab, press } from "./support/gestures.ts";
 import { expect, test } from "./support/index.ts";
 
@@ -103,14 +108,19 @@ test("someone who can't sign in asks for a call, and support closes the request"
   openPhone,
 }) => {
   const desk = await openPhone();
-  await desk.signIn(await hireSupport(server));
+  const staff = await hireSupport(server);
+  await desk.signIn(staff);
   const { page } = await openPhone();
+  await fillIn(page, { Email: "locked.out@holdline.test" });
   await press(page, /^Forgot/);
+  await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue(/^locked/);
   await press(page, "Request a call back");
 
   await fillIn(page, { "Your name": "Locked Out", "Phone number": "555" });
   await press(page, "Call me");
   await expect(page.getByText("Enter one phone number, with its area code.")).toBeVisible();
+  await press(page, "Back");
+  await finishSheet(page, "Cancel");
   await fillIn(page, { "Phone number": "(415) 555–0123 ext. 4" });
   await press(page, "Call me");
   await expect(page.getByText("We’ll call you at (415) 555–0123 ext. 4")).toBeVisible();
@@ -120,4 +130,13 @@ test("someone who can't sign in asks for a call, and support closes the request"
   await expect(desk.page.getByText("Not signed in.")).toBeVisible();
   await press(desk.page, "Mark as done");
   await expect(shown(desk, "Done by Test Support, just now")).toBeVisible();
+
+  await test.step("staff change their own password", async () => {
+    const password = "a newer password";
+    await press(desk.page, "Settings");
+    await press(desk.page, "Change password");
+    await fillIn(desk.page, { "Current password": staff.password, "New password": password });
+    await finishSheet(desk.page);
+    expect(await signInAgain({ ...staff, password })).toMatchObject({ id: staff.id });
+  });
 });

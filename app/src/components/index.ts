@@ -16,6 +16,7 @@ export type { Option } from "./forms/choice.ts";
 export { CheckRow, RadioGroup } from "./forms/ChoiceRow.tsx";
 export { saying } from "./forms/issueText.ts";
 export { Labelled } from "./forms/Labelled.tsx";
+export { LeaveQuestion } from "./forms/LeaveQuestion.tsx";
 export { MomentField } from "./forms/MomentField.tsx";
 export { PinKeypad } from "./forms/PinKeypad.tsx";
 export { Segmented } from "./forms/Segmented.tsx";

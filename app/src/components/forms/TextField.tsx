@@ -29,6 +29,8 @@ const KINDS = {
   email: { ...VERBATIM, inputMode: "email", autoComplete: "email" },
   password: { ...VERBATIM, autoComplete: "current-password" },
   newPassword: { ...VERBATIM, autoComplete: "new-password" },
+  // Not a password, or the phone would offer the person's own, for us to send to someone else.
+  secret: { ...VERBATIM, autoComplete: "off" },
   code: { ...VERBATIM, autoCapitalize: "characters", autoComplete: "off" },
   verbatim: VERBATIM,
   phone: { inputMode: "tel", autoComplete: "tel" },
@@ -80,7 +82,7 @@ export function Input({
   const [revealed, setRevealed] = useState(false);
   const Control = use(SheetContext) ? BottomSheetTextInput : TextInput;
 
-  const secret = kind === "password" || kind === "newPassword";
+  const secret = kind === "password" || kind === "newPassword" || kind === "secret";
   const reveal: IconButtonProps = {
     icon: revealed ? "eye-off-outline" : "eye-outline",
     label: t(revealed ? "form.hide" : "form.show"),

@@ -1,3 +1,4 @@
+import { passwordSchema } from "@holdline/core";
 import { createFormHookContexts, useStore, type AnyFieldApi } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -50,6 +51,12 @@ function BoundText(
   );
 }
 
+function BoundNewPassword({ label }: { label: string }): ReactNode {
+  const { t } = useTranslation();
+  const hint = t("form.passwordHint", { minimum: passwordSchema.minLength });
+  return <BoundText label={label} hint={hint} kind="newPassword" />;
+}
+
 type BoundCustomProps = { label: string; hint?: string; children: ReactNode };
 
 /** The label and the error around a control of the screen's own. */
@@ -73,6 +80,7 @@ function bindChoice(Control: typeof RadioGroup): (props: BoundChoiceProps) => Re
 
 export const fieldComponents = {
   Text: BoundText,
+  NewPassword: BoundNewPassword,
   Radios: bindChoice(RadioGroup),
   Chips: bindChoice(ChipGroup),
   Segmented: bindChoice(Segmented),

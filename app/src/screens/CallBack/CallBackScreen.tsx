@@ -7,6 +7,7 @@ import { z } from "zod";
 import {
   Button,
   EmptyCard,
+  LeaveQuestion,
   saying,
   Screen,
   SubmitButton,
@@ -76,6 +77,7 @@ export function CallBackScreen(): ReactNode {
           />
         )}
       </form.AppField>
+      <LeaveQuestion form={form} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
+  LeaveQuestion,
   Screen,
   Sheet,
   SubmitButton,
@@ -77,6 +78,7 @@ export function NewRestaurantScreen(): ReactNode {
           >
             {basics && <PresetForm basics={basics} />}
           </Sheet>
+          <LeaveQuestion form={form} />
         </Screen>
       )}
     </SignOut>

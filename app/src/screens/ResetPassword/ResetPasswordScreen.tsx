@@ -1,17 +1,27 @@
-import { endpoints, passwordSchema } from "@holdline/core";
+import { endpoints } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Screen, SubmitButton, Text, useSchemaForm } from "#components/index.ts";
+import {
+  Button,
+  Card,
+  LeaveQuestion,
+  Screen,
+  SubmitButton,
+  Text,
+  useSchemaForm,
+} from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
+import type { ScreenProps } from "#routes.ts";
+import type { ResetPasswordParams } from "./index.ts";
 
-export function ResetPasswordScreen(): ReactNode {
+export function ResetPasswordScreen({ route }: ScreenProps<ResetPasswordParams>): ReactNode {
   const { t } = useTranslation("account");
   const { auth } = useServices();
   const navigation = useNavigation();
   const form = useSchemaForm({
     schema: endpoints.resetPassword.body,
-    defaultValues: { email: "", code: "", password: "" },
+    defaultValues: { email: route.params?.email ?? "", code: "", password: "" },
     onSubmit: auth.resetPassword,
   });
 
@@ -36,14 +46,9 @@ export function ResetPasswordScreen(): ReactNode {
         {(field) => <field.Text label={t("reset.code")} kind="code" />}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.Text
-            label={t("fields.newPassword")}
-            kind="newPassword"
-            hint={t("fields.passwordHint", { minimum: passwordSchema.minLength })}
-          />
-        )}
+        {(field) => <field.NewPassword label={t("fields.newPassword")} />}
       </form.AppField>
+      <LeaveQuestion form={form} />
     </Screen>
   );
 }

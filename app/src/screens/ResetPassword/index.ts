@@ -1,3 +1,3 @@
 export { ResetPasswordScreen } from "./ResetPasswordScreen.tsx";
 
-export type ResetPasswordParams = undefined;
+export type ResetPasswordParams = { email: string } | undefined;

@@ -15,17 +15,15 @@ export function SignInScreen(): ReactNode {
     defaultValues: { email: "", password: "" },
     onSubmit: auth.signIn,
   });
+  const takeEmailTo = (screen: "SignUp" | "ResetPassword") =>
+    navigation.navigate(screen, { email: form.getFieldValue("email") });
 
   return (
     <Screen
       footer={
         <>
           <SubmitButton form={form} label={t("signIn.submit")} />
-          <Button
-            variant="plain"
-            label={t("signUp.title")}
-            onPress={() => navigation.navigate("SignUp")}
-          />
+          <Button variant="plain" label={t("signUp.title")} onPress={() => takeEmailTo("SignUp")} />
         </>
       }
     >
@@ -43,7 +41,7 @@ export function SignInScreen(): ReactNode {
         tone="muted"
         compact
         label={t("signIn.forgot")}
-        onPress={() => navigation.navigate("ResetPassword")}
+        onPress={() => takeEmailTo("ResetPassword")}
       />
       <Stack grow />
     </Screen>

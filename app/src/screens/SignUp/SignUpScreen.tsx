@@ -1,17 +1,19 @@
-import { endpoints, passwordSchema } from "@holdline/core";
+import { endpoints } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen, SubmitButton, Text, useSchemaForm } from "#components/index.ts";
+import { LeaveQuestion, Screen, SubmitButton, Text, useSchemaForm } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { usePreferences } from "#hooks/usePreferences.ts";
+import type { ScreenProps } from "#routes.ts";
+import type { SignUpParams } from "./index.ts";
 
-export function SignUpScreen(): ReactNode {
+export function SignUpScreen({ route }: ScreenProps<SignUpParams>): ReactNode {
   const { t } = useTranslation("account");
   const { auth } = useServices();
   const { locale } = usePreferences();
   const form = useSchemaForm({
     schema: endpoints.signUp.body,
-    defaultValues: { name: "", email: "", password: "" },
+    defaultValues: { name: "", email: route.params?.email ?? "", password: "" },
     onSubmit: (account) => auth.signUp({ ...account, locale }),
   });
 
@@ -28,14 +30,9 @@ export function SignUpScreen(): ReactNode {
         {(field) => <field.Text label={t("fields.email")} kind="email" />}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.Text
-            label={t("fields.password")}
-            kind="newPassword"
-            hint={t("fields.passwordHint", { minimum: passwordSchema.minLength })}
-          />
-        )}
+        {(field) => <field.NewPassword label={t("fields.password")} />}
       </form.AppField>
+      <LeaveQuestion form={form} />
     </Screen>
   );
 }

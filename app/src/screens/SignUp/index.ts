@@ -1,3 +1,3 @@
 export { SignUpScreen } from "./SignUpScreen.tsx";
 
-export type SignUpParams = undefined;
+export type SignUpParams = { email: string } | undefined;

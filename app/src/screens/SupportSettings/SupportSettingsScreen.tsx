@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Row, Screen } from "#components/index.ts";
+import { Row, Screen } from "#components/index.ts";
 import { useAuth } from "#hooks/useAuth.ts";
 import { useLastKnown } from "#hooks/useLastKnown.ts";
-import { DeviceSection, SignOut } from "#screens/Settings/index.ts";
+import { AccountRows, DeviceSection, SignOutButton } from "#screens/Settings/index.ts";
 
 export function SupportSettingsScreen(): ReactNode {
   const { t } = useTranslation("account");
-  const { name, email } = useLastKnown(useAuth().person);
+  const person = useLastKnown(useAuth().person);
   return (
-    <Screen
-      title={t("settings.title")}
-      footer={<SignOut>{(action) => <Button {...action} variant="tinted" tone="muted" />}</SignOut>}
-    >
-      <Row icon="lifebuoy" title={name} caption={email ?? undefined} />
+    <Screen title={t("settings.title")} footer={<SignOutButton />}>
+      <Row icon="lifebuoy" title={person.name} caption={t("settings.support")} />
+      <AccountRows person={person} />
       <DeviceSection />
     </Screen>
   );

@@ -5,7 +5,6 @@ export const account = {
     password: "Password",
     currentPassword: "Current password",
     newPassword: "New password",
-    passwordHint: "At least {{minimum}} characters",
   },
   signIn: {
     tagline: "Every temperature, on time and on record.",

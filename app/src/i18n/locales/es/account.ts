@@ -7,7 +7,6 @@ export const account: typeof en = {
     password: "Contraseña",
     currentPassword: "Contraseña actual",
     newPassword: "Nueva contraseña",
-    passwordHint: "Al menos {{minimum}} caracteres",
   },
   signIn: {
     tagline: "Cada temperatura, a tiempo y registrada.",

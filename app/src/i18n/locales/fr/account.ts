@@ -7,7 +7,6 @@ export const account: typeof en = {
     password: "Mot de passe",
     currentPassword: "Mot de passe actuel",
     newPassword: "Nouveau mot de passe",
-    passwordHint: "Au moins {{minimum}} caractères",
   },
   signIn: {
     tagline: "Chaque température, relevée à l’heure.",

@@ -85,7 +85,7 @@ function AccountForm({ accountId, onLinked }: { accountId: string; onLinked(): v
       </form.AppField>
       <form.AppField name="key">
         {(field) => (
-          <field.Text label={t("inventory.key")} hint={t("inventory.keyHint")} kind="password" />
+          <field.Text label={t("inventory.key")} hint={t("inventory.keyHint")} kind="secret" />
         )}
       </form.AppField>
       <SubmitButton form={form} label={t("inventory.submit")} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet, useSnackbar, type IconButtonProps } from "#components/index.ts";
+import { Button, ConfirmSheet, useSnackbar, type IconButtonProps } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth } from "#hooks/useAuth.ts";
 import { useSyncStatus } from "#hooks/useSyncStatus.ts";
@@ -39,4 +39,8 @@ export function SignOut({ children }: { children(action: IconButtonProps): React
       />
     </>
   );
+}
+
+export function SignOutButton(): ReactNode {
+  return <SignOut>{(action) => <Button {...action} variant="tinted" tone="muted" />}</SignOut>;
 }
