@@ -27,6 +27,7 @@ test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00
   await expect(text("No areas yet")).toBeVisible();
   await tap("Add area");
   await fillIn(page, { "Area name": "Hot line" });
+  await page.getByRole("radio", { name: "Hot holding" }).click();
   await finishSheet(page);
   await tap("Add product");
   await fillIn(page, { "Product name": "Chicken drumsticks", Minimum: "135" });

@@ -82,6 +82,29 @@ test("a manager edits, reorders, archives and restores", async ({ server, openPh
     products: [{ minF: 135 }, { id: fries, minF: 140.5, correctiveRuleId: rule("discard").id }],
   });
   expect(rule("reheat")).toMatchObject({ reheatToF: 170, reTempWithinMin: 90 });
+
+  await test.step("a second area takes products in one go, and the first one's times", async () => {
+    await press(page, "Add area");
+    await fillIn(page, { "Area name": "hot-line" });
+    await page.getByRole("radio", { name: "Cold holding" }).click();
+    await press(page, "Save");
+    await expect(page.getByRole("alert")).toHaveText("Another area has this name.");
+    await fillIn(page, { "Area name": "Walk-in" });
+    await finishSheet(page);
+
+    await press(page, "Add product");
+    await fillIn(page, { "Product name": "Milk" });
+    await page.getByRole("checkbox", { name: "Add another" }).click();
+    await press(page, "Save");
+    await expect(page.getByLabel("Product name")).toBeEmpty();
+    await page.keyboard.type("Eggs\n\n\n");
+    await expect(page.getByText("Added Eggs")).toBeVisible();
+    await finishSheet(page, "Close");
+
+    await press(page, "Set schedule");
+    await finishSheet(page);
+    await expect(page.getByText(/^11:00.AM, 1:00.PM$/)).toBeVisible();
+  });
 });
 
 test("what was typed outlives a failed save and a stray tap on Close", async ({
@@ -94,6 +117,9 @@ test("what was typed outlives a failed save and a stray tap on Close", async ({
   await phone.signIn(manager);
   await press(page, "Add area");
   await fillIn(page, { "Area name": "Walk-in" });
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("alert")).toHaveText("Choose one.");
+  await page.getByRole("radio", { name: "Cold holding" }).click();
 
   await phone.setAirplaneMode(true);
   await press(page, "Save");

@@ -22,7 +22,6 @@ export { PinKeypad } from "./forms/PinKeypad.tsx";
 export { Segmented } from "./forms/Segmented.tsx";
 export { SubmitButton } from "./forms/SubmitButton.tsx";
 export { Input, SearchField, TextField } from "./forms/TextField.tsx";
-export { findTimezone, timezoneName, TimezonePicker } from "./forms/TimezonePicker.tsx";
 export { useSchemaForm, type SchemaForm } from "./forms/useSchemaForm.ts";
 export { WeekdayPicker } from "./forms/WeekdayPicker.tsx";
 export { Card, Divider } from "./layout/Card.tsx";

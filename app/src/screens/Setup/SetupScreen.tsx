@@ -1,21 +1,10 @@
-import { localDateOf, MINUTE_MS, type CorrectiveRule } from "@holdline/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  EmptyCard,
-  Row,
-  Screen,
-  Section,
-  Sheet,
-  timezoneName,
-  useSheets,
-} from "#components/index.ts";
-import { RULE_EMBLEMS } from "#constants/icons.ts";
+import { Button, EmptyCard, Row, Screen, Section, Sheet, useSheets } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
-import { useNow } from "#hooks/useNow.ts";
+import { useToday } from "#hooks/useRecords.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
 import type { ScreenProps } from "#routes.ts";
 import { ArchivedList } from "./components/ArchivedList.tsx";
@@ -26,8 +15,9 @@ import { DisplayCode } from "./components/DisplayCode.tsx";
 import { OfflineBanner } from "./components/OfflineBanner.tsx";
 import { ReorderForm } from "./components/ReorderForm.tsx";
 import { RestaurantForm } from "./components/RestaurantForm.tsx";
-import { RuleForm } from "./components/RuleForm.tsx";
+import { RuleRow } from "./components/RuleRow.tsx";
 import type { SetupParams } from "./index.ts";
+import { timezoneName } from "./timezones.ts";
 
 type SheetName = "addArea" | "reorder" | "archived" | "restaurant" | "closed" | "display";
 
@@ -37,9 +27,8 @@ export function SetupScreen({ route }: ScreenProps<SetupParams>): ReactNode {
   const format = useFormat();
   const setup = useSetup();
   const edit = useSetupEdit();
-  const today = localDateOf(useNow(), setup.timezone);
+  const today = useToday();
   const sheets = useSheets<SheetName>(route.params?.addArea && "addArea");
-  const [rule, setRule] = useState<CorrectiveRule | null>(null);
 
   const areas = setup.areas.filter(({ active }) => active);
   const hasArchived = [...setup.areas, ...setup.products].some(({ active }) => !active);
@@ -120,17 +109,8 @@ export function SetupScreen({ route }: ScreenProps<SetupParams>): ReactNode {
       </Section>
 
       <Section title={t("rule.section")} caption={t("rule.sectionCaption")}>
-        {setup.rules.map((one) => (
-          <Row
-            key={one.id}
-            {...RULE_EMBLEMS[one.kind]}
-            title={t(`rule.titles.${one.kind}`)}
-            caption={t(one.reheatToF === null ? "rule.within" : "rule.targetWithin", {
-              target: one.reheatToF !== null && format.temperature(one.reheatToF),
-              window: format.duration(one.reTempWithinMin * MINUTE_MS),
-            })}
-            onPress={() => setRule(one)}
-          />
+        {setup.rules.map((rule) => (
+          <RuleRow key={rule.id} rule={rule} />
         ))}
       </Section>
 
@@ -158,13 +138,6 @@ export function SetupScreen({ route }: ScreenProps<SetupParams>): ReactNode {
       </Sheet>
       <Sheet {...sheets.propsOf("display")} title={t("display.title")}>
         <DisplayCode />
-      </Sheet>
-      <Sheet
-        open={rule !== null}
-        title={rule ? t(`rule.titles.${rule.kind}`) : ""}
-        onClose={() => setRule(null)}
-      >
-        {rule && <RuleForm rule={rule} onSaved={() => setRule(null)} />}
       </Sheet>
     </Screen>
   );

@@ -1,8 +1,17 @@
-import { isInRange, parseTemperature, type Limits } from "@holdline/core";
+import { isInRange, nameSchema, parseTemperature, type Limits } from "@holdline/core";
 import { z } from "zod";
 import { saying } from "#components/forms/issueText.ts";
 import type { Format } from "#i18n/format.ts";
 import { translatorFor } from "#i18n/index.ts";
+import { readAlike } from "#i18n/search.ts";
+
+/** Lists and the log tell things apart by name alone. A thing may always keep its `own`. */
+export function unusedName(taken: { name: string }[], refusal: string, own?: string): z.ZodString {
+  return nameSchema.refine(
+    (typed) => typed === own || !taken.some(({ name }) => readAlike(name, typed)),
+    saying(refusal),
+  );
+}
 
 export const typedNumber = z.string().trim().min(1).transform(Number);
 

@@ -19,7 +19,7 @@ import { useSetupEdit } from "#hooks/useSetupEdit.ts";
 import { AreaForm, OfflineBanner, ReorderForm } from "#screens/Setup/index.ts";
 import type { ScreenProps } from "#routes.ts";
 import { NewProduct } from "./components/NewProduct.tsx";
-import { ProductRows } from "./components/ProductRows.tsx";
+import { ProductRow } from "./components/ProductRow.tsx";
 import { ScheduleForm } from "./components/ScheduleForm.tsx";
 import { ScheduleRow } from "./components/ScheduleRow.tsx";
 import type { SetupAreaParams } from "./index.ts";
@@ -88,7 +88,9 @@ function AreaEditor({ area }: { area: Area }): ReactNode {
             text={t("product.noneText")}
           />
         )}
-        <ProductRows area={area} products={products} />
+        {products.map((product) => (
+          <ProductRow key={product.id} area={area} product={product} />
+        ))}
         <Inline align="stretch">
           {products.length > 0 && <Button {...addProduct} variant="tinted" compact grow />}
           <Button
@@ -103,7 +105,7 @@ function AreaEditor({ area }: { area: Area }): ReactNode {
       </Section>
 
       <Sheet {...sheets.propsOf("addProduct")} title={t("product.new")}>
-        <NewProduct area={area} onAdded={sheets.close} />
+        <NewProduct area={area} onDone={sheets.close} />
       </Sheet>
       <Sheet {...sheets.propsOf("schedule")} title={t("schedule.title")} caption={area.name}>
         <ScheduleForm area={area} onSaved={sheets.close} />

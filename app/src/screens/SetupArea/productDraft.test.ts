@@ -6,11 +6,18 @@ import { productDraft } from "./productDraft.ts";
 const setup = {
   preset: "us",
   rules: readyRules(PRESETS.us).map((rule) => ({ ...rule, id: rule.kind })),
+  products: [{ id: "mac", name: "Mac & cheese", active: true }],
 };
 
 function save(typed, { areaType = "hot_hold", unit = "F", product } = {}) {
   const format = createFormat({ locale: "fr", timezone: "UTC", unit });
-  const { schema, values } = productDraft({ setup, areaType, product, format });
+  const area = { id: "area", type: areaType, productIds: ["mac"] };
+  const { schema, values } = productDraft({
+    setup: { ...setup, areas: [area] },
+    area,
+    product,
+    format,
+  });
   return schema.safeParse({ ...values, name: "Chicken", ...typed });
 }
 
@@ -42,4 +49,11 @@ test("a rule that no longer suits the limits gives way to one that does", () => 
 
 test.each(["hot", "1350", "1.2.3"])("%j is refused, not dropped", (minF) => {
   expect(save({ minF }).error.issues).toMatchObject([{ path: ["minF"] }]);
+});
+
+test("an area takes no second product of the same name, but a product keeps its own", () => {
+  expect(save({ name: " mac  & Cheese" }).error.issues).toMatchObject([{ path: ["name"] }]);
+
+  const product = { name: "Mac & cheese", minF: 135, maxF: null };
+  expect(save({ name: product.name }, { product }).data).toMatchObject(product);
 });

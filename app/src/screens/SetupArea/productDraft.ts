@@ -3,11 +3,11 @@ import {
   defaultLimits,
   defaultRuleKind,
   holdingOf,
-  nameSchema,
   PLAUSIBLE,
   PRESETS,
+  productsOf,
   ruleFits,
-  type AreaType,
+  type Area,
   type CorrectiveRule,
   type Limits,
   type Product,
@@ -15,7 +15,8 @@ import {
 } from "@holdline/core";
 import { z } from "zod";
 import type { Format } from "#i18n/format.ts";
-import { typedTemperature } from "#screens/Setup/typedValues.ts";
+import { translatorFor } from "#i18n/index.ts";
+import { typedTemperature, unusedName } from "#screens/Setup/typedValues.ts";
 
 export type ProductFields = Limits & { name: string; correctiveRuleId?: string };
 
@@ -30,16 +31,12 @@ type ProductDraft = {
   preview(typed: Typed): Preview;
 };
 
-type DraftParts = {
-  setup: Pick<Setup, "preset" | "rules">;
-  areaType: AreaType;
-  product?: Product;
-  format: Format;
-};
+type DraftParts = { setup: Setup; area: Area; product?: Product; format: Format };
 
 /** What a product's form starts with, and how it is read back. The rule follows the limits. */
-export function productDraft({ setup, areaType, product, format }: DraftParts): ProductDraft {
-  const holding = AREA_HOLDING[areaType];
+export function productDraft({ setup, area, product, format }: DraftParts): ProductDraft {
+  const t = translatorFor(format.locale, "setup");
+  const holding = AREA_HOLDING[area.type];
   const stored = product ?? (holding && defaultLimits(PRESETS[setup.preset], holding));
   const min = typedTemperature(stored?.minF ?? null, PLAUSIBLE, format);
   const max = typedTemperature(stored?.maxF ?? null, PLAUSIBLE, format);
@@ -47,7 +44,7 @@ export function productDraft({ setup, areaType, product, format }: DraftParts): 
   function rulesFor(limits: Limits, chosenId: string | undefined): Preview {
     const known = limits.minF !== null || limits.maxF !== null;
     const rules = setup.rules.filter(({ kind }) => !known || ruleFits(kind, limits));
-    const usual = known && defaultRuleKind(areaType, holdingOf(limits));
+    const usual = known && defaultRuleKind(area.type, holdingOf(limits));
     const rule =
       rules.find(({ id }) => id === chosenId) ?? rules.find(({ kind }) => kind === usual);
     return { limits: known ? limits : null, rules, rule };
@@ -62,7 +59,7 @@ export function productDraft({ setup, areaType, product, format }: DraftParts): 
     },
     schema: z
       .object({
-        name: nameSchema,
+        name: unusedName(productsOf(setup, area.id), t("product.taken"), product?.name),
         minF: min.schema,
         maxF: max.schema,
         correctiveRuleId: z.string().optional(),

@@ -1,4 +1,5 @@
 import type { Locale, WeeklyReport } from "@holdline/core";
+import { withoutAccents } from "#i18n/search.ts";
 import type { Documents } from "#platform/documents.ts";
 import { weekAsCsv } from "./csv.ts";
 import { editionOf } from "./edition.ts";
@@ -13,10 +14,7 @@ export function shareWeek(
   locale: Locale,
 ): Promise<void> {
   const edition = editionOf(report, locale);
-  const plainWords = report.restaurant.name
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .match(/\w+/g);
+  const plainWords = withoutAccents(report.restaurant.name).match(/\w+/g);
   const fileName = `${[edition.t("document.fileName"), ...(plainWords ?? []), report.from].join("-")}.${kind}`;
   return kind === "pdf"
     ? documents.sharePdf(fileName, weekAsHtml(edition))

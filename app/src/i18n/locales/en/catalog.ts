@@ -52,7 +52,6 @@ export const catalog = {
     action_other: "Add {{count, number}} items",
     title: "Add to an area",
     to: "Add to {{area}}",
-    holding: "The food should be",
     holdingHint: "This sets the temperature limit.",
     limits: "{{limits}}. You can change this for each product.",
     noAreas: "Add an area in Setup, then come back.",

@@ -93,10 +93,6 @@ export const common = {
   },
   toGo: "to go",
   copied: "Copied",
-  timezone: {
-    search: "City or country",
-    hint: "Type a large city that keeps the same time.",
-  },
   reasons: {
     unreachable: "Can’t reach the server. Check the connection and try again.",
     invalid_request: "The server didn’t accept this. Check what you entered.",

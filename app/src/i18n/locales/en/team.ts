@@ -11,6 +11,7 @@ export const team = {
     title: "Add crew member",
     caption: "They sign in with a PIN on a shared device.",
     name: "Name",
+    taken: "Someone on the team has this name. Add an initial.",
   },
   pin: {
     badge: "PIN",

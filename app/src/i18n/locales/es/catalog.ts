@@ -54,7 +54,6 @@ export const catalog: typeof en = {
     action_other: "Añadir {{count, number}} artículos",
     title: "Añadir a un área",
     to: "Añadir a {{area}}",
-    holding: "El alimento debe estar",
     holdingHint: "Esto fija el límite de temperatura.",
     limits: "{{limits}}. Puedes cambiarlo en cada producto.",
     noAreas: "Añade un área en Configuración y vuelve aquí.",

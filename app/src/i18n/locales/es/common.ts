@@ -95,10 +95,6 @@ export const common: typeof en = {
   },
   toGo: "por hacer",
   copied: "Copiado",
-  timezone: {
-    search: "Ciudad o país",
-    hint: "Escribe una ciudad grande con la misma hora.",
-  },
   reasons: {
     unreachable: "No se puede conectar con el servidor. Revisa la conexión e inténtalo de nuevo.",
     invalid_request: "El servidor no lo aceptó. Revisa los datos.",

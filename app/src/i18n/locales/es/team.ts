@@ -13,6 +13,7 @@ export const team: typeof en = {
     title: "Añadir al equipo",
     caption: "Entrará con un PIN en un dispositivo compartido.",
     name: "Nombre",
+    taken: "Alguien del equipo ya se llama así. Añade una inicial.",
   },
   pin: {
     badge: "PIN",

@@ -54,7 +54,6 @@ export const catalog: typeof en = {
     action_other: "Ajouter {{count, number}} articles",
     title: "Ajouter à une zone",
     to: "Ajouter à {{area}}",
-    holding: "L’aliment doit être",
     holdingHint: "Ce choix fixe la limite de température.",
     limits: "{{limits}}. Modifiable pour chaque produit.",
     noAreas: "Ajoutez une zone dans Configuration, puis revenez ici.",

@@ -95,10 +95,6 @@ export const common: typeof en = {
   },
   toGo: "à faire",
   copied: "Copié",
-  timezone: {
-    search: "Ville ou pays",
-    hint: "Saisissez une grande ville à la même heure.",
-  },
   reasons: {
     unreachable: "Le serveur est injoignable. Vérifiez la connexion et réessayez.",
     invalid_request: "Le serveur a refusé la demande. Vérifiez votre saisie.",

@@ -13,6 +13,7 @@ export const team: typeof en = {
     title: "Ajouter un équipier",
     caption: "Connexion par code PIN sur un appareil partagé.",
     name: "Nom",
+    taken: "Quelqu’un de l’équipe porte ce nom. Ajoutez une initiale.",
   },
   pin: {
     badge: "PIN",

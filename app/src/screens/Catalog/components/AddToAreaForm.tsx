@@ -1,7 +1,6 @@
 import {
   AREA_HOLDING,
   defaultLimits,
-  holdingSchema,
   PRESETS,
   type Area,
   type CatalogItem,
@@ -10,18 +9,12 @@ import {
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  EmptyCard,
-  ErrorBanner,
-  Labelled,
-  RadioGroup,
-  Segmented,
-} from "#components/index.ts";
+import { Button, EmptyCard, ErrorBanner, RadioGroup } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
+import { HoldingField } from "#screens/Setup/index.ts";
 
 type AddToAreaFormProps = {
   items: CatalogItem[];
@@ -74,8 +67,8 @@ export function AddToAreaForm({ items, into, onAdded }: AddToAreaFormProps): Rea
           }}
         />
       )}
-      <Labelled
-        label={t("add.holding")}
+      <HoldingField
+        value={holding}
         hint={
           holding
             ? t("add.limits", {
@@ -83,17 +76,8 @@ export function AddToAreaForm({ items, into, onAdded }: AddToAreaFormProps): Rea
               })
             : t("add.holdingHint")
         }
-      >
-        <Segmented
-          label={t("add.holding")}
-          options={holdingSchema.options.map((value) => ({
-            value,
-            label: t(`common:holdings.${value}`),
-          }))}
-          value={holding}
-          onChange={setHolding}
-        />
-      </Labelled>
+        onChange={setHolding}
+      />
       <ErrorBanner error={add.error} />
       <Button
         label={t("common:actions.add")}

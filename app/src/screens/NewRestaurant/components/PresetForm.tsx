@@ -1,13 +1,13 @@
-import { endpoints, presetIdSchema, PRESETS, type PresetId } from "@holdline/core";
+import { endpoints, presetIdSchema, PRESETS, type PresetId, type Unit } from "@holdline/core";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
-import { findTimezone, SubmitButton, useSchemaForm } from "#components/index.ts";
+import { SubmitButton, useSchemaForm } from "#components/index.ts";
 import { useApi } from "#hooks/useApi.ts";
 import { useOpenRestaurant } from "#hooks/useOpenRestaurant.ts";
-import { UNIT_OPTIONS } from "#screens/Setup/index.ts";
+import { countryOf, UNIT_OPTIONS } from "#screens/Setup/index.ts";
 import { PresetCard } from "./PresetCard.tsx";
 
 type Restaurant = z.output<typeof endpoints.createRestaurant.body>;
@@ -15,16 +15,24 @@ export type RestaurantBasics = Omit<Restaurant, "preset" | "unit">;
 
 const PRESET_BY_COUNTRY: Record<string, PresetId> = { CA: "quebec", FR: "france", ES: "spain" };
 
+function usualUnit(country: string): Unit {
+  return country === "US" ? "F" : "C";
+}
+
 /** Guesses the limits from the time zone, and creates the restaurant once they are confirmed. */
 export function PresetForm({ basics }: { basics: RestaurantBasics }): ReactNode {
   const { t } = useTranslation("setup");
   const api = useApi();
   const open = useOpenRestaurant();
-  const guess = PRESET_BY_COUNTRY[findTimezone(basics.timezone)?.countryCode ?? ""] ?? "us";
+  const country = countryOf(basics.timezone) ?? "US";
   const create = useMutation({ mutationFn: (body: Restaurant) => api.createRestaurant({ body }) });
   const form = useSchemaForm({
     schema: endpoints.createRestaurant.body,
-    defaultValues: { ...basics, preset: guess, unit: PRESETS[guess].unit },
+    defaultValues: {
+      ...basics,
+      preset: PRESET_BY_COUNTRY[country] ?? "us",
+      unit: usualUnit(country),
+    },
     async onSubmit(restaurant) {
       // If the connection dropped after it was made, trying again must not make a second one.
       const { id } = create.data ?? (await create.mutateAsync(restaurant));

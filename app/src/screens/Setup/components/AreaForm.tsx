@@ -3,29 +3,28 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SubmitButton, useSchemaForm } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
-import { useRestaurantId } from "#hooks/useAuth.ts";
+import { useSetup } from "#hooks/useLog.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
+import { unusedName } from "../typedValues.ts";
+
+type AreaFormProps = { area?: Area; onSaved(areaId: string): void };
 
 /** Edits the area, or adds one if none is given. */
-export function AreaForm({
-  area,
-  onSaved,
-}: {
-  area?: Area;
-  onSaved(areaId: string): void;
-}): ReactNode {
+export function AreaForm({ area, onSaved }: AreaFormProps): ReactNode {
   const { t } = useTranslation(["setup", "common"]);
-  const restaurantId = useRestaurantId();
+  const { restaurantId, areas } = useSetup();
+  const inUse = areas.filter(({ active }) => active);
   const edit = useSetupEdit();
   const form = useSchemaForm({
-    schema: endpoints.addArea.body,
-    defaultValues: { name: area?.name ?? "", type: area?.type ?? "hot_hold" },
-    async onSubmit(body) {
-      if (area) await edit((api) => api.updateArea({ params: { id: area.id }, body }));
-      const saved =
-        area ?? (await edit((api) => api.addArea({ params: { id: restaurantId }, body })));
-      onSaved(saved.id);
-    },
+    schema: endpoints.addArea.body.extend({ name: unusedName(inUse, t("area.taken"), area?.name) }),
+    // No type is chosen for them: a walk-in taken for a hot line would get the wrong limits.
+    defaultValues: { name: area?.name ?? "", type: area?.type },
+    onSubmit: (body) =>
+      edit(async (api) => {
+        if (!area) return (await api.addArea({ params: { id: restaurantId }, body })).id;
+        await api.updateArea({ params: { id: area.id }, body });
+        return area.id;
+      }).then(onSaved),
   });
   const types = areaTypeSchema.options.map((value) => ({
     value,

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Row } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useSetup } from "#hooks/useLog.ts";
+import { dotted } from "#services/reports/wording.ts";
 
 export function AreaRow({ area }: { area: Area }): ReactNode {
   const { t } = useTranslation("setup");
@@ -15,7 +16,10 @@ export function AreaRow({ area }: { area: Area }): ReactNode {
     <Row
       {...AREA_EMBLEMS[area.type]}
       title={area.name}
-      caption={`${t("product.count", { count: products })} · ${times ? t("schedule.count", { count: times }) : t("schedule.none")}`}
+      caption={dotted([
+        t("product.count", { count: products }),
+        times > 0 ? t("schedule.count", { count: times }) : t("schedule.none"),
+      ])}
       onPress={() => navigation.navigate("SetupArea", { areaId: area.id })}
     />
   );

@@ -1,14 +1,12 @@
 import { endpoints, unitSchema } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Labelled, SubmitButton, TimezonePicker, useSchemaForm } from "#components/index.ts";
-import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { SubmitButton, useSchemaForm } from "#components/index.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
-import { useNow } from "#hooks/useNow.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
-import { createFormat } from "#i18n/format.ts";
 import { bestEffort } from "#services/oneAtATime.ts";
+import { TimezoneField } from "./TimezoneField.tsx";
 
 export const UNIT_OPTIONS = unitSchema.options.map((value) => ({ value, label: `°${value}` }));
 
@@ -41,19 +39,5 @@ export function RestaurantForm({ onSaved }: { onSaved(): void }): ReactNode {
       </form.AppField>
       <SubmitButton form={form} label={t("common:actions.save")} />
     </>
-  );
-}
-
-/** Shows the time there, which is how people know that a zone is the right one. */
-export function TimezoneField(props: {
-  value: string;
-  onChange(timezone: string): void;
-}): ReactNode {
-  const { t } = useTranslation("setup");
-  const time = createFormat({ ...useFormat(), timezone: props.value }).time(useNow());
-  return (
-    <Labelled label={t("restaurant.timezone")}>
-      <TimezonePicker {...props} caption={t("restaurant.localTime", { time })} />
-    </Labelled>
   );
 }

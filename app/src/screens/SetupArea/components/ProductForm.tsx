@@ -2,9 +2,8 @@ import {
   AREA_HOLDING,
   defaultLimits,
   holdingOf,
-  holdingSchema,
   PRESETS,
-  type AreaType,
+  type Area,
   type Holding,
   type Product,
 } from "@holdline/core";
@@ -21,21 +20,30 @@ import {
 } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useSetup } from "#hooks/useLog.ts";
+import { HoldingField } from "#screens/Setup/index.ts";
 import { productDraft, type ProductFields } from "../productDraft.ts";
 
 type ProductFormProps = {
-  areaType: AreaType;
+  area: Area;
   product?: Product;
   /** Drawn under the name as it is typed. */
   suggest?(name: string): ReactNode;
   onSave(fields: ProductFields): Promise<unknown>;
+  /** Drawn above the button that saves. */
+  children?: ReactNode;
 };
 
-export function ProductForm({ areaType, product, suggest, onSave }: ProductFormProps): ReactNode {
+export function ProductForm({
+  area,
+  product,
+  suggest,
+  onSave,
+  children,
+}: ProductFormProps): ReactNode {
   const { t } = useTranslation(["setup", "common"]);
   const format = useFormat();
   const setup = useSetup();
-  const draft = productDraft({ setup, areaType, product, format });
+  const draft = productDraft({ setup, area, product, format });
   const form = useSchemaForm({
     schema: draft.schema,
     defaultValues: draft.values,
@@ -63,18 +71,8 @@ export function ProductForm({ areaType, product, suggest, onSave }: ProductFormP
         )}
       </form.AppField>
       {suggest?.(values.name)}
-      {AREA_HOLDING[areaType] === null && (
-        <Labelled label={t("product.holding")}>
-          <Segmented
-            label={t("product.holding")}
-            options={holdingSchema.options.map((value) => ({
-              value,
-              label: t(`common:holdings.${value}`),
-            }))}
-            value={limits && holdingOf(limits)}
-            onChange={(holding) => holding && takeLimitsOf(holding)}
-          />
-        </Labelled>
+      {AREA_HOLDING[area.type] === null && (
+        <HoldingField value={limits && holdingOf(limits)} onChange={takeLimitsOf} />
       )}
       <Inline gap={12} align="start">
         {(["minF", "maxF"] as const).map((side) => (
@@ -100,6 +98,7 @@ export function ProductForm({ areaType, product, suggest, onSave }: ProductFormP
           onChange={(id) => form.setFieldValue("correctiveRuleId", id)}
         />
       </Labelled>
+      {children}
       <SubmitButton form={form} label={t("common:actions.save")} />
     </>
   );

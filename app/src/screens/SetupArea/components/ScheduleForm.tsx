@@ -14,6 +14,7 @@ import {
 } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
+import { useSetup } from "#hooks/useLog.ts";
 import { useSetupEdit } from "#hooks/useSetupEdit.ts";
 import { typedNumber } from "#screens/Setup/index.ts";
 
@@ -30,17 +31,21 @@ function hoursAfter(time: TimeOfDay, hours: number): TimeOfDay {
 export function ScheduleForm({ area, onSaved }: { area: Area; onSaved(): void }): ReactNode {
   const { t } = useTranslation(["setup", "common"]);
   const { clock } = useServices();
-  const { timezone } = useFormat();
+  const { areas, timezone } = useSetup();
   const edit = useSetupEdit();
   const [nextHour] = useState(() =>
     hoursAfter(localTimeOf(clock.now(), timezone).replace(/\d\d$/, "00"), 1),
   );
-  const { timesOfDay, weekdays, graceMin } = area.schedule;
-  const isNew = timesOfDay.length === 0;
+  const isNew = area.schedule.timesOfDay.length === 0;
+  // Most kitchens walk all their areas in one round.
+  const model = isNew
+    ? areas.findLast(({ active, schedule }) => active && schedule.timesOfDay.length > 0)
+    : undefined;
+  const { timesOfDay, weekdays, graceMin } = (model ?? area).schedule;
   const form = useSchemaForm({
     schema,
     defaultValues: {
-      timesOfDay: isNew ? [nextHour] : timesOfDay,
+      timesOfDay: timesOfDay.length > 0 ? timesOfDay : [nextHour],
       weekdays,
       graceMin: String(graceMin),
     },
@@ -52,7 +57,10 @@ export function ScheduleForm({ area, onSaved }: { area: Area; onSaved(): void })
     <>
       <form.AppField name="timesOfDay">
         {(field) => (
-          <field.Custom label={t("schedule.times")}>
+          <field.Custom
+            label={t("schedule.times")}
+            hint={model && t("schedule.copied", { area: model.name })}
+          >
             <Times value={field.state.value} first={nextHour} onChange={field.handleChange} />
           </field.Custom>
         )}

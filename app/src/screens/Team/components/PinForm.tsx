@@ -1,18 +1,20 @@
-import { nameSchema, PIN_LENGTH, pinSchema, type Member } from "@holdline/core";
+import { PIN_LENGTH, pinSchema, type Member } from "@holdline/core";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button, CodeCard, saying, SubmitButton, Text, useSchemaForm } from "#components/index.ts";
-import { useTeamEdit } from "../hooks/useTeam.ts";
+import { unusedName } from "#screens/Setup/index.ts";
+import { useTeam, useTeamEdit } from "../hooks/useTeam.ts";
 
 /** Gives the member a PIN or, with no member, adds one by name. Then it shows the PIN, once. */
 export function PinForm({ member, onDone }: { member?: Member; onDone(): void }): ReactNode {
   const { t } = useTranslation(["team", "common"]);
   const edit = useTeamEdit();
+  const members = useTeam().data?.members ?? [];
   const [given, setGiven] = useState<{ name: string; pin: string } | null>(null);
   const form = useSchemaForm({
     schema: z.object({
-      name: nameSchema,
+      name: unusedName(members, t("addCrew.taken"), member?.name),
       pin: z
         .string()
         .transform((typed) => typed || undefined)
