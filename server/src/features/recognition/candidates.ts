@@ -6,6 +6,7 @@ import { currentSetup } from "#db/setupSnapshots.ts";
 import type { Encoder } from "./encoder.ts";
 import type { Recall } from "./knowledge.ts";
 import type { Candidate } from "./matching/cues.ts";
+import { readName } from "./matching/name.ts";
 import { MODEL_ID } from "./model/files.ts";
 import type { Vector } from "./model/vectors.ts";
 
@@ -38,9 +39,10 @@ export function createCandidates(sql: Sql, encoder: Encoder, recall: Recall): Ca
     const products = productsOf(await currentSetup(sql, restaurantId), areaId);
     const known = await recall(products.map(({ id }) => id));
     const candidates: AreaCandidate[] = [];
-    for (const [place, { id, recognitionLabel, name }] of products.entries()) {
+    for (const [place, { id, recognitionLabel, name: written }] of products.entries()) {
+      const name = await readName(written, (words) => names.forceFetch(words));
       const appearance = known[place]?.appearance ?? null;
-      candidates.push({ id, recognitionLabel, name: await names.forceFetch(name), appearance });
+      candidates.push({ id, recognitionLabel, name, appearance });
     }
     return candidates;
   };

@@ -3,7 +3,7 @@ import type { Logger } from "pino";
 import { decodePhoto } from "#features/media/decodePhoto.ts";
 import { ApiError } from "#http/ApiError.ts";
 import { hasModel } from "./model/files.ts";
-import type { Look } from "./model/look.ts";
+import type { LiveLook } from "./model/look.ts";
 import type { AnswerTo, Task } from "./model/recognitionWorker.ts";
 import { IMAGE_SIDE } from "./model/siglip.ts";
 import type { Pixels } from "./model/towers.ts";
@@ -20,8 +20,8 @@ export type Encoder = {
   /** Settles once the model has loaded, or has failed to. */
   started: Promise<unknown>;
   /** For someone who is waiting: it goes first, or is refused at once. */
-  lookNow(photo: Buffer, abandoned?: AbortSignal): Promise<Look>;
-  lookWhenIdle(photo: Buffer): Promise<Look>;
+  lookNow(photo: Buffer, abandoned?: AbortSignal): Promise<LiveLook>;
+  lookWhenIdle(photo: Buffer): Promise<LiveLook>;
   embedName(name: string): Promise<Vector>;
   close(): void;
 };

@@ -6,7 +6,7 @@ import type { CandidatesIn } from "./candidates.ts";
 import type { Encoder } from "./encoder.ts";
 import { claimExample, removeExample, saveLook, type Example } from "./examples.ts";
 import { checkPhoto, type PhotoVerdict } from "./matching/checkPhoto.ts";
-import type { Look } from "./model/look.ts";
+import type { LiveLook } from "./model/look.ts";
 import { markPhotoToCheck } from "./photosToCheck.ts";
 
 /** The parts that need the model's weights. */
@@ -31,7 +31,7 @@ export function createLearner(
 
   async function judge(
     { restaurantId, areaId, productId }: Example,
-    look: Look,
+    look: LiveLook,
   ): Promise<PhotoVerdict> {
     const candidates = areaId ? await candidatesIn(restaurantId, areaId) : [];
     const logged = candidates.find(({ id }) => id === productId);

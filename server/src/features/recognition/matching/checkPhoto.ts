@@ -1,5 +1,5 @@
 import { MIN_CONFIDENCE, WELL_KNOWN_EXAMPLES } from "@holdline/core";
-import type { Look } from "../model/look.ts";
+import type { LiveLook } from "../model/look.ts";
 import type { Candidate } from "./cues.ts";
 import { rank } from "./rank.ts";
 
@@ -9,7 +9,7 @@ const PLAINLY_NOT = { food: 0.1, product: 0.01 };
 export type PhotoVerdict = "plausible" | "other_food" | "no_food";
 
 /** Judges a reading's photo against the product that it was logged as, which is one of `area`. */
-export function checkPhoto(look: Look, logged: Candidate, area: Candidate[]): PhotoVerdict {
+export function checkPhoto(look: LiveLook, logged: Candidate, area: Candidate[]): PhotoVerdict {
   const { name, appearance } = logged;
   if (look.foodChance < PLAINLY_NOT.food * (appearance?.usualFoodChance ?? 1)) return "no_food";
 

@@ -1,7 +1,8 @@
 import { Matrix, solve } from "ml-matrix";
 import type { Look } from "../model/look.ts";
-import { dot, type Vector } from "../model/vectors.ts";
+import { dot } from "../model/vectors.ts";
 import { distance, type Appearance } from "./appearance.ts";
+import type { Name } from "./name.ts";
 
 /** About the lowest cosine between a photo and a name that does describe it. */
 const FAIR_NAME_FIT = 0.075;
@@ -10,7 +11,7 @@ const RIVALS = 12;
 /** Ridge penalties: one for every prototype, and one that shrinks as its views add up. */
 const RIDGE = { always: 0.02, perView: 0.2 };
 
-export type Candidate = { name: Vector; appearance: Appearance | null };
+export type Candidate = { name: Name; appearance: Appearance | null };
 
 /** The evidence that a photo shows one product. All but `nameFit` are 0 without examples. */
 export type Cues = {
@@ -31,12 +32,12 @@ export function cuesOf(look: Look, candidates: Candidate[]): Cues[] {
   );
 
   return candidates.map(({ name, appearance }) => {
-    const nameFit = dot(look.embedding, name);
+    const nameFit = dot(look.embedding, name.written);
     if (!appearance) return { nameFit, share: 0, strangeness: 0, experience: 0 };
 
     const { profiles, views, meanEmbedding, usualGap } = appearance;
     // A name like "Combo 3" fits none of its own examples, and isn't held against the product.
-    const handicap = Math.max(0, FAIR_NAME_FIT - dot(meanEmbedding, name));
+    const handicap = Math.max(0, FAIR_NAME_FIT - dot(meanEmbedding, name.written));
     const gap = Math.min(...profiles.map((profile) => distance(look.profile, profile)));
     return {
       nameFit: nameFit + handicap,

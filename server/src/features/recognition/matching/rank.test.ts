@@ -1,5 +1,5 @@
 import { MIN_CONFIDENCE, MINUTE_MS } from "@holdline/core";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { sum, unit } from "../model/vectors.ts";
 import { appearanceOf, credible } from "./appearance.ts";
 import { checkPhoto } from "./checkPhoto.ts";
@@ -12,15 +12,18 @@ function vector(parts) {
   return unit(Float32Array.from({ length: SIZE }, (_, axis) => parts[axis] ?? 0));
 }
 
+const nameOf = (written, food = written) => ({ written: vector(written), food: vector(food) });
+const lookAt = (embedding) => ({ embedding, profile: embedding, foodChance: 1, wordFit: 0.11 });
+
 function photoOf(food, view, more = {}) {
   const embedding = vector({ [PAN]: 1, [FOODS + food]: 0.7, [VIEWS + view]: 0.3 });
-  return { embedding, profile: embedding, foodChance: 1, takenMs: view * 60 * MINUTE_MS, ...more };
+  return { ...lookAt(embedding), takenMs: view * 60 * MINUTE_MS, ...more };
 }
 
 const photosOf = (food, count, more) =>
   Array.from({ length: count }, (_, view) => photoOf(food, view + 1, more));
 const knownBy = (examples) => ({
-  name: vector({ [SIZE - 1]: 1 }),
+  name: nameOf({ [SIZE - 1]: 1 }),
   appearance: appearanceOf(credible(examples)),
 });
 
@@ -41,16 +44,38 @@ test("in a scene unlike all the examples, a product is still known by its name",
   const NEW_PAN = SIZE - 2;
   const area = [0, 1].map((food) => ({
     ...knownBy(photosOf(food, 6)),
-    name: vector({ [FOODS + food]: 0.6, [SIZE - 1]: 1 }),
+    name: nameOf({ [FOODS + food]: 0.6, [SIZE - 1]: 1 }),
   }));
   const bestFor = (food) => {
     const embedding = vector({ [NEW_PAN]: 1, [FOODS + food]: 0.2 });
-    return rank({ embedding, profile: embedding, foodChance: 1 }, area)[0];
+    return rank(lookAt(embedding), area)[0];
   };
 
   expect(bestFor(1).product).toBe(area[1]);
   expect(bestFor(1).confidence).toBeGreaterThan(MIN_CONFIDENCE);
   expect(bestFor(45).confidence).toBeLessThan(0.1);
+});
+
+describe("a name that fits a photo poorly", () => {
+  const photo = lookAt(vector({ [FOODS]: 1 }));
+  const fitting = (fit) => ({ [FOODS]: fit, [SIZE - 1]: 1 });
+  const named = (...fits) => ({ name: nameOf(...fits.map(fitting)), appearance: null });
+  const offered = (look, area) =>
+    rank(look, area).find(({ confidence }) => confidence >= MIN_CONFIDENCE)?.product;
+
+  test("is offered if it fits without its amount, but not before a name that fits as written", () => {
+    const [slices, whole] = [named(0.07, 0.11), named(0.11)];
+
+    expect(offered(photo, [named(0.07)])).toBeUndefined();
+    expect(offered(photo, [slices])).toBe(slices);
+    expect(offered(photo, [slices, whole])).toBe(whole);
+  });
+
+  test("is offered if no word fits better, unless no word fits at all", () => {
+    expect(offered(photo, [named(0.085)])).toBeUndefined();
+    expect(offered({ ...photo, wordFit: 0.085 }, [named(0.085)])).toBeDefined();
+    expect(offered({ ...photo, wordFit: 0.05 }, [named(0.05)])).toBeUndefined();
+  });
 });
 
 test("one example in ten that differs is ignored, but a second way of serving is not", () => {

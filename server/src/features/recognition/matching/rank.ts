@@ -1,6 +1,7 @@
-import type { Look } from "../model/look.ts";
+import type { LiveLook } from "../model/look.ts";
 import { sigmoid, softmax } from "../model/vectors.ts";
 import { cuesOf, type Candidate, type Cues } from "./cues.ts";
+import { leewayFor } from "./name.ts";
 
 export type Acquaintance = "byName" | "byExample";
 
@@ -39,7 +40,7 @@ export function weigh(cues: Cues, weights: Cues): number {
 }
 
 /** Examples say nothing of a photo that is far from them all, as with new pans. Names still do. */
-function relevantCues(look: Look, products: Candidate[]): Cues[] {
+function relevantCues(look: LiveLook, products: Candidate[]): Cues[] {
   const cues = cuesOf(look, products);
   if (cues.some(({ experience, strangeness }) => experience > 0 && strangeness < NEW_SCENE))
     return cues;
@@ -51,7 +52,7 @@ function relevantCues(look: Look, products: Candidate[]): Cues[] {
 
 /** Every product with the chance that the photo shows it, best first. What is left of 1 is "none". */
 export function rank<Product extends Candidate>(
-  look: Look,
+  look: LiveLook,
   products: Product[],
   { which, whether }: Calibration = CALIBRATION,
 ): Ranked<Product>[] {
@@ -62,7 +63,8 @@ export function rank<Product extends Candidate>(
     .map((product, place) => {
       const own = cues[place]!;
       const weights = whether[acquaintanceIn(own)];
-      const againstStrangers = sigmoid(weigh(own, weights) + weights.bias);
+      const nameFit = own.nameFit + leewayFor(product.name, look);
+      const againstStrangers = sigmoid(weigh({ ...own, nameFit }, weights) + weights.bias);
       // Some products, such as a sealed tub, never look much like food.
       const asFood = Math.min(1, look.foodChance / (product.appearance?.usualFoodChance ?? 1));
       return { product, confidence: amongProducts[place]! * againstStrangers * asFood };

@@ -18,9 +18,12 @@ export type Look = {
   foodChance: number;
 };
 
+/** A photo that is being judged. `wordFit` is its cosine with the food word that fits it best. */
+export type LiveLook = Look & { wordFit: number };
+
 export type TermVectors = Record<keyof typeof VOCABULARY, Vector[]>;
 
-export function lookOf(embedding: Vector, { foods, otherSights }: TermVectors): Look {
+export function lookOf(embedding: Vector, { foods, otherSights }: TermVectors): LiveLook {
   const fits = [...foods, ...otherSights].map((term) => dot(embedding, term));
   const usual = mean(fits);
   const chances = softmax(fits.map((fit) => fit * LOGIT_SCALE));
@@ -28,6 +31,7 @@ export function lookOf(embedding: Vector, { foods, otherSights }: TermVectors): 
     embedding,
     profile: unit(Float32Array.from(fits, (fit) => fit - usual)),
     foodChance: sum(chances.slice(0, foods.length)),
+    wordFit: Math.max(...fits.slice(0, foods.length)),
   };
 }
 

@@ -1,10 +1,10 @@
 // The process that runs the model. It answers one task at a time, and ends with its parent.
-import { loadTermVectors, lookOf, type Look } from "./look.ts";
+import { loadTermVectors, lookOf, type LiveLook } from "./look.ts";
 import { loadTowers, type Pixels } from "./towers.ts";
 import type { Vector } from "./vectors.ts";
 
 export type Task = Pixels | string;
-export type AnswerTo<T extends Task> = T extends string ? Vector : Look;
+export type AnswerTo<T extends Task> = T extends string ? Vector : LiveLook;
 
 const [folder = ""] = process.argv.slice(2);
 const towers = await loadTowers(folder);
