@@ -32,9 +32,9 @@ export async function waitingFor(
        join inbox on (inbox.recipient_id, inbox.at, inbox.alert_id)
          = (listener.recipient_id, alerts.at, alerts.id)
        where device_id = device.id and expires_at > $2 and ${LISTENER_MAY_READ}
-       group by alerts.id order by alerts.at desc limit $3
+       group by alerts.id order by alerts.at desc limit ${ALERTS_PER_PAGE}
      ) waiting`,
-    [deviceIds, now, ALERTS_PER_PAGE],
+    [deviceIds, now],
   );
   const waiting = new Map(deviceIds.map((id): [string, Alert[]] => [id, []]));
   for (const row of rows) waiting.get(row.deviceId)?.push(toAlert(row));

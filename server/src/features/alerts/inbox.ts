@@ -38,15 +38,10 @@ export async function inboxPage(
        where recipient_id = listener.recipient_id
          and (inbox.at, alert_id)
            < (coalesce((select at from alerts where id = $3), 'infinity'), $3)
-       order by inbox.at desc, alert_id desc limit $4
+       order by inbox.at desc, alert_id desc limit ${ALERTS_PER_PAGE + 1}
      ) page
-     order by at desc, id desc, read desc limit $4`,
-    [
-      recipientsOf(caller),
-      caller.kind === "user" ? caller.onlyRestaurantId : null,
-      beforeId,
-      ALERTS_PER_PAGE + 1,
-    ],
+     order by at desc, id desc, read desc limit ${ALERTS_PER_PAGE + 1}`,
+    [recipientsOf(caller), caller.kind === "user" ? caller.onlyRestaurantId : null, beforeId],
   );
   return {
     alerts: rows.slice(0, ALERTS_PER_PAGE).map(toAlert),
@@ -56,9 +51,7 @@ export async function inboxPage(
 
 export async function markRead(sql: Sql, caller: Caller, ids: string[]): Promise<void> {
   await sql.run(
-    `update inbox set read = true
-     where recipient_id = any($1) and at >= (select min(at) from alerts where id = any($2))
-       and array[alert_id] <@ $2 and not read`,
+    "update inbox set read = true where recipient_id = any($1) and alert_id = any($2) and not read",
     [recipientsOf(caller), ids],
   );
 }
