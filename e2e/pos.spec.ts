@@ -50,10 +50,11 @@ test("a till keeps itself current through a restart, an outage and a new code", 
   await expect(page.getByText(/Last heard from the server 10:4\d/)).toBeVisible();
 
   await context.setOffline(false);
-  await nextRefresh();
-  await expect(page.getByRole("region", { name: "Overdue", exact: true })).toContainText(
-    "Hot line · 11:00",
-  );
+  await page.route("**/board?*", (proxy) => proxy.fulfill({ status: 404 }), { times: 1 });
+  const overdue = page.getByRole("region", { name: "Overdue", exact: true });
+  await expect
+    .poll(() => nextRefresh().then(() => overdue.allTextContents()))
+    .toEqual([expect.stringContaining("Hot line · 11:00")]);
   await expect(page.getByRole("alert")).toBeHidden();
 
   await kitchen.manager.api.replaceDisplayCode({ params: { id: kitchen.id } });

@@ -1,3 +1,5 @@
+import { SERVER_TIME_HEADER } from "@holdline/core";
+
 const REFRESH_MS = 15_000;
 const TIMEOUT_MS = 10_000;
 
@@ -36,13 +38,15 @@ function refresh() {
   request.open("GET", "pos/board?lang=" + document.documentElement.lang + "&code=" + encodeURIComponent(code));
   request.timeout = ${TIMEOUT_MS};
   request.onload = request.onerror = request.ontimeout = function () {
-    if (request.status === 404) return ask("wrong");
-    if (request.status === 200) {
+    // A proxy answers 404 while the server restarts, which says nothing of the code.
+    var status = request.getResponseHeader("${SERVER_TIME_HEADER}") ? request.status : 0;
+    if (status === 404) return ask("wrong");
+    if (status === 200) {
       localStorage.setItem(KEY, code);
       board.innerHTML = request.responseText;
       show("showing", "");
     } else {
-      show(board.innerHTML ? "showing" : "asking", request.status === 429 ? "limited" : "lost");
+      show(board.innerHTML ? "showing" : "asking", status === 429 ? "limited" : "lost");
     }
     timer = setTimeout(refresh, ${REFRESH_MS});
   };
