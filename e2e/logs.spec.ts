@@ -87,4 +87,16 @@ test("today's log reads offline, and an older day says the same from the server"
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await phone.setAirplaneMode(false);
   await expectTheDay();
+
+  await test.step("a day of many pages can be signed off", async () => {
+    await page.route("**/readings?*", (route) =>
+      route.continue({ url: `${route.request().url()}&limit=2` }),
+    );
+    await phone.launch();
+    await press(page, /^Waiting for your review/);
+    await page.getByRole("radio", { name: "Sign-off" }).click();
+    await page.getByLabel("Date", { exact: true }).fill(EVENTFUL_DATE);
+    await expect(page.getByText("Sign off the day (5 sessions)")).toBeVisible();
+    await expect(rows(page).filter({ hasText: "Voided" })).toBeVisible();
+  });
 });

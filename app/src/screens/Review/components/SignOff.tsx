@@ -30,9 +30,10 @@ export function SignOff({ firstDate, unsigned }: SignOffProps): ReactNode {
   const refresh = useRefreshRecords();
 
   // An exception could be on any page, so nothing is offered for signing until all are in.
+  const loaded = data?.readings.length;
   useEffect(() => {
     if (!error) loadMore?.();
-  }, [error, loadMore]);
+  }, [loaded, error, loadMore]);
   const piles = data && !loadMore ? pilesOf(chaptersOf(data, now), photosToCheck) : undefined;
   const other = unsigned.find((day) => day.date !== date);
 
