@@ -1,6 +1,6 @@
 import { fillBusyHistory } from "@holdline/dev/records/busyHistory.ts";
 import { playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
-import { openTab, press } from "./support/gestures.ts";
+import { buttonIn, openTab, press } from "./support/gestures.ts";
 import { expect, test, type Phone } from "./support/index.ts";
 import { printPdf } from "./support/pdf.ts";
 
@@ -22,7 +22,9 @@ test("acceptance 8: the weekly PDF has today's readings, with manual rows highli
   const phone = await openPhone();
   await phone.signIn(day.manager);
   await openTab(phone.page, "Reports");
-  await expect(phone.page.getByRole("img", { name: "Monday, March 1: 50%" })).toBeVisible();
+  await expect(buttonIn(phone.page, "Monday, March 1: 50%")).toBeVisible();
+  await phone.page.getByRole("radio", { name: "Manual" }).click();
+  await expect(buttonIn(phone.page, /^Mon \d/)).toHaveText([/Fries.*148\.0/]);
   await day.log({ tempF: -7.5 });
 
   const pages = await exportedPages(phone, printer);
@@ -48,7 +50,8 @@ test("a past week of 1,512 readings exports whole, with headings on every page",
   await phone.signIn(manager);
   await openTab(page, "Reports");
   await press(page, "Week before");
-  await expect(page.getByRole("img", { name: "Monday, February 22: 100%" })).toBeVisible();
+  const monday = buttonIn(page, "Monday, February 22: 100%");
+  await expect(monday).toBeVisible();
 
   const texts = (await exportedPages(phone, printer)).map(({ text }) => text);
   expect(texts.join(" ").match(/[≥≤]/g)).toHaveLength(1512);
@@ -58,4 +61,7 @@ test("a past week of 1,512 readings exports whole, with headings on every page",
 
   await press(page, "CSV");
   expect((await phone.sharedDocument("csv")).content.match(/^2027-02-2\d,/gm)).toHaveLength(1512);
+
+  await monday.click();
+  await expect(page.getByLabel("Date", { exact: true })).toHaveValue("2027-02-22");
 });

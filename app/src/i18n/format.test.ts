@@ -18,6 +18,12 @@ test("no zone shifts a date, a weekday or a time of day", () => {
   expect(paris.day("2027-01-06", "2027-01-07")).toBe("Hier");
 });
 
+test("a day or a week of another year names it", () => {
+  expect(chicago.day("2026-03-02", "2027-03-05")).toBe("Mar 2, 2026");
+  expect(chicago.days("2026-03-02", "2026-03-08", "2027-03-05")).toBe("Mar 2 – Mar 8, 2026");
+  expect(chicago.days("2027-03-01", "2027-03-07", "2027-03-05")).toBe("Mar 1 – Mar 7");
+});
+
 test.each([
   [-5, "0 s"],
   [59_999, "59 s"],

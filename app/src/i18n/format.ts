@@ -18,18 +18,31 @@ import { translatorFor } from "./index.ts";
 
 export type FormatStyle = { locale: Locale; timezone: string; unit: Unit };
 
-type DateStyle = "short" | "medium" | "long" | "full";
+const DATES = {
+  /** Jan 7 */
+  short: { month: "short", day: "numeric" },
+  /** Thu, Jan 7 */
+  medium: { weekday: "short", month: "short", day: "numeric" },
+  /** Jan 7, 2027 */
+  withYear: { year: "numeric", month: "short", day: "numeric" },
+  /** Thursday, January 7 */
+  long: { weekday: "long", month: "long", day: "numeric" },
+  /** January 7, 2027 */
+  full: { year: "numeric", month: "long", day: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATES;
 
 export type Format = FormatStyle & {
   /** 11:05 AM */
   time(instant: Instant): string;
   timeOfDay(time: TimeOfDay): string;
-  /** short: Jan 7. medium: Thu, Jan 7. long: Thursday, January 7. full: January 7, 2027. */
   date(date: LocalDate, style?: DateStyle): string;
   /** Jan 7, 11:05 AM */
-  dateTime(instant: Instant): string;
-  /** Today, Yesterday, Tomorrow, or else the date. */
+  dateTime(instant: Instant, style?: DateStyle): string;
+  /** Today, Yesterday, Tomorrow, or else the date, with its year if that is another. */
   day(date: LocalDate, today: LocalDate): string;
+  /** Jan 4 – Jan 10, likewise. */
+  days(first: LocalDate, last: LocalDate, today: LocalDate): string;
   /** 1 is Monday. */
   weekday(weekday: number, width?: "narrow" | "short" | "long"): string;
   /** 45 s, 12 min, 1 h 5 min, 3 days */
@@ -48,12 +61,6 @@ export type Format = FormatStyle & {
 };
 
 const TIME = { hour: "numeric", minute: "2-digit" } as const;
-const DATES: Record<DateStyle, Intl.DateTimeFormatOptions> = {
-  short: { month: "short", day: "numeric" },
-  medium: { weekday: "short", month: "short", day: "numeric" },
-  long: { weekday: "long", month: "long", day: "numeric" },
-  full: { year: "numeric", month: "long", day: "numeric" },
-};
 const A_SUNDAY = "2023-12-31";
 
 // Building a formatter costs as much as using it a hundred times.
@@ -64,6 +71,10 @@ function formatMoment(moment: string, locale: Locale, options: Intl.DateTimeForm
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
   formatters.set(key, formatter);
   return formatter.format(new Date(moment));
+}
+
+function inOneYear(one: LocalDate, other: LocalDate): boolean {
+  return one.slice(0, 4) === other.slice(0, 4);
 }
 
 export function formatDuration(ms: number, locale: Locale): string {
@@ -97,13 +108,16 @@ export function createFormat({ locale, timezone, unit }: FormatStyle): Format {
     time: (instant) => formatMoment(instant, locale, { ...TIME, timeZone: timezone }),
     timeOfDay: (time) =>
       formatMoment(`${A_SUNDAY}T${time}:00Z`, locale, { ...TIME, timeZone: "UTC" }),
-    dateTime: (instant) =>
-      formatMoment(instant, locale, { ...DATES.short, ...TIME, timeZone: timezone }),
+    dateTime: (instant, style = "short") =>
+      formatMoment(instant, locale, { ...DATES[style], ...TIME, timeZone: timezone }),
     day(day, today) {
       if (day === today) return t("time.today");
       if (day === daysAfter(today, -1)) return t("time.yesterday");
-      return day === daysAfter(today, 1) ? t("time.tomorrow") : date(day);
+      if (day === daysAfter(today, 1)) return t("time.tomorrow");
+      return date(day, inOneYear(day, today) ? "medium" : "withYear");
     },
+    days: (first, last, today) =>
+      `${date(first, "short")} – ${date(last, inOneYear(last, today) ? "short" : "withYear")}`,
     weekday: (weekday, width = "short") =>
       formatMoment(daysAfter(A_SUNDAY, weekday), locale, { weekday: width, timeZone: "UTC" }),
     duration: (ms) => formatDuration(ms, locale),

@@ -1,21 +1,28 @@
 import type { LocalDate } from "@holdline/core";
-import { useNavigation } from "@react-navigation/native";
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChipBar, Screen, type IconButtonProps } from "#components/index.ts";
 import { useMay } from "#hooks/useAuth.ts";
 import { useSetup } from "#hooks/useLog.ts";
 import { useToday } from "#hooks/useRecords.ts";
+import type { ScreenProps } from "#routes.ts";
 import { DateStepper } from "./components/DateStepper.tsx";
 import { DayLog } from "./components/DayLog.tsx";
 
-export function LogsScreen(): ReactNode {
+export type LogsParams = { date: LocalDate | undefined } | undefined;
+
+/** Today goes unnamed, so that the screen follows it past midnight. */
+export function logsOn(date: LocalDate, today: LocalDate): NonNullable<LogsParams> {
+  return { date: date === today ? undefined : date };
+}
+
+export function LogsScreen({ route }: ScreenProps<LogsParams>): ReactNode {
   const { t } = useTranslation("logs");
   const navigation = useNavigation();
   const { name, areas } = useSetup();
   const today = useToday();
-  // Null follows today past midnight.
-  const [chosen, choose] = useState<LocalDate | null>(null);
+  const chosen = route.params?.date;
   const [areaId, setAreaId] = useState<string>();
   const date = chosen ?? today;
 
@@ -36,7 +43,7 @@ export function LogsScreen(): ReactNode {
           <DateStepper
             by="day"
             value={date}
-            onChange={(day) => choose(day === today ? null : day)}
+            onChange={(day) => navigation.dispatch(CommonActions.setParams(logsOn(day, today)))}
           />
           {areas.length > 0 && (
             <ChipBar

@@ -3,6 +3,4 @@ export { DateStepper } from "./components/DateStepper.tsx";
 export { MarkBadges } from "./components/MarkBadges.tsx";
 export { OffLineRow } from "./components/OffLineRow.tsx";
 export { ReadingRow } from "./components/ReadingRow.tsx";
-export { LogsScreen } from "./LogsScreen.tsx";
-
-export type LogsParams = undefined;
+export { logsOn, LogsScreen, type LogsParams } from "./LogsScreen.tsx";

@@ -3,15 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  EmptyCard,
   ErrorBanner,
   Inline,
-  List,
   QueryView,
   Screen,
-  Section,
   Skeleton,
-  Stack,
   type Action,
 } from "#components/index.ts";
 import { useSetup } from "#hooks/useLog.ts";
@@ -19,9 +15,7 @@ import { useToday } from "#hooks/useRecords.ts";
 import { DateStepper } from "#screens/Logs/index.ts";
 import { SyncNotice } from "#screens/SyncQueue/index.ts";
 import type { ExportKind } from "#services/reports/shareWeek.ts";
-import { ComplianceCard } from "./components/ComplianceCard.tsx";
-import { HiddenCounts } from "./components/HiddenCounts.tsx";
-import { TableHead, TableRow } from "./components/ReadingsTable.tsx";
+import { Week } from "./components/Week.tsx";
 import { useWeeklyReport } from "./hooks/useWeeklyReport.ts";
 
 export function ReportsScreen(): ReactNode {
@@ -68,29 +62,15 @@ export function ReportsScreen(): ReactNode {
         inset
       >
         {(week) => (
-          <List
+          <Week
             key={week.from}
-            items={[...week.readings].reverse()}
-            keyOf={({ id }) => id}
-            gap={0}
-            renderItem={(reading) => (
-              <TableRow reading={reading} areaName={week.areaNames[reading.areaId]} />
-            )}
+            report={week}
             onRefresh={report.refetch}
-            header={
-              <Stack>
+            notices={
+              <>
                 <ErrorBanner error={report.error} onRetry={report.refetch} />
                 <SyncNotice />
-                <ComplianceCard report={week} />
-                <HiddenCounts counts={week.counts} />
-                <Section title={t("readings")}>
-                  {week.readings.length > 0 ? (
-                    <TableHead />
-                  ) : (
-                    <EmptyCard icon="thermometer" title={t("empty")} text={t("emptyText")} />
-                  )}
-                </Section>
-              </Stack>
+              </>
             }
           />
         )}

@@ -7,6 +7,7 @@ export const reports = {
   asOf: "As of {{when}}",
   perDay: "Compliance per day",
   behind: "Behind the figure",
+  noneOf: "None this week",
   counts: {
     manual: "Manual readings",
     outOfRange: "Readings out of range",
@@ -18,6 +19,7 @@ export const reports = {
     refused: "Rejected, but out of range",
   },
   readings: "Readings",
+  all: "All",
   empty: "No readings this week",
   emptyText: "Readings show here once they’ve synced. You can also pick another week.",
   exportPdf: "Export PDF",

@@ -9,6 +9,7 @@ export const reports: typeof en = {
   asOf: "Actualizado: {{when}}",
   perDay: "Cumplimiento por día",
   behind: "Detrás de la cifra",
+  noneOf: "Sin casos esta semana",
   counts: {
     manual: "Lecturas manuales",
     outOfRange: "Lecturas fuera de rango",
@@ -20,6 +21,7 @@ export const reports: typeof en = {
     refused: "Rechazadas, pero fuera de rango",
   },
   readings: "Lecturas",
+  all: "Todas",
   empty: "No hay lecturas esta semana",
   emptyText: "Las lecturas aparecen aquí al sincronizarse. También puedes elegir otra semana.",
   exportPdf: "Exportar PDF",

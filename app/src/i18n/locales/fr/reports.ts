@@ -9,6 +9,7 @@ export const reports: typeof en = {
   asOf: "Situation au {{when}}",
   perDay: "Conformité par jour",
   behind: "Derrière le chiffre",
+  noneOf: "Aucun cas cette semaine",
   counts: {
     manual: "Mesures manuelles",
     outOfRange: "Mesures hors limites",
@@ -20,6 +21,7 @@ export const reports: typeof en = {
     refused: "Rejetées, mais hors limites",
   },
   readings: "Mesures",
+  all: "Toutes",
   empty: "Aucune mesure cette semaine",
   emptyText:
     "Les mesures s’affichent ici une fois synchronisées. Vous pouvez aussi changer de semaine.",

@@ -28,11 +28,7 @@ export function DateStepper({ by, value, onChange }: DateStepperProps): ReactNod
       <MomentPicker
         mode="date"
         label={t(`stepper.${by}.pick`)}
-        text={
-          by === "day"
-            ? format.day(value, today)
-            : `${format.date(first, "short")} – ${format.date(last, "short")}`
-        }
+        text={by === "day" ? format.day(value, today) : format.days(first, last, today)}
         language={format.locale}
         value={value}
         max={today}

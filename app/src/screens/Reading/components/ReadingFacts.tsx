@@ -13,8 +13,13 @@ export function ReadingFacts({ reading }: { reading: LoggedReading }): ReactNode
     <Card>
       <Detail label={t("reading.limit")} value={format.limits(reading.limits)} />
       <Detail label={t("reading.takenBy")} value={reading.authorName} />
-      <Detail label={t("reading.takenAt")} value={format.dateTime(reading.capturedAt)} />
-      {receivedAt && <Detail label={t("reading.syncedAt")} value={format.dateTime(receivedAt)} />}
+      <Detail
+        label={t("reading.takenAt")}
+        value={format.dateTime(reading.capturedAt, "withYear")}
+      />
+      {receivedAt && (
+        <Detail label={t("reading.syncedAt")} value={format.dateTime(receivedAt, "withYear")} />
+      )}
       {reading.source === "manual" ? (
         <Detail label={t("reading.manualReason")} value={manualReasonText(reading, format)} />
       ) : (

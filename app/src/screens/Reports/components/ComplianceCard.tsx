@@ -1,24 +1,28 @@
-import { weekdayOf, type WeeklyReport } from "@holdline/core";
+import { weekdayOf, type LocalDate, type WeeklyReport } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
+import { pressable } from "#components/buttons/pressable.ts";
 import { Card, Stack, Text } from "#components/index.ts";
-import { RADIUS } from "#constants/theme.ts";
+import { complianceTone, RADIUS } from "#constants/theme.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import { useToday } from "#hooks/useRecords.ts";
+import { logsOn } from "#screens/Logs/index.ts";
 import { onTimeText } from "#services/reports/wording.ts";
 
 export function ComplianceCard({ report }: { report: WeeklyReport }): ReactNode {
   const { t } = useTranslation("reports");
   const format = useFormat();
+  const today = useToday();
   return (
     <Card gap={16}>
       <Stack gap={0}>
         <Text variant="label" tone="muted">
           {t("compliance")}
         </Text>
-        <Text variant="display" tabular>
+        <Text variant="display" tone={complianceTone(report.compliance)} tabular>
           {format.percent(report.compliance)}
         </Text>
         <Text variant="note" tone="muted">
@@ -27,24 +31,27 @@ export function ComplianceCard({ report }: { report: WeeklyReport }): ReactNode 
       </Stack>
       <View role="group" aria-label={t("perDay")} style={styles.chart}>
         {report.days.map((day) => (
-          <DayBar key={day.date} {...day} />
+          <DayBar key={day.date} {...day} today={today} />
         ))}
       </View>
     </Card>
   );
 }
 
-/** Green is what was on time, and the red wash above it what wasn't. */
-function DayBar({ date, compliance }: WeeklyReport["days"][number]): ReactNode {
+type DayBarProps = WeeklyReport["days"][number] & { today: LocalDate };
+
+/** Green is what was on time, and the red wash above it what wasn't. It opens that day's log. */
+function DayBar({ date, compliance, today }: DayBarProps): ReactNode {
   const { ink, tint, surface } = useTheme();
   const format = useFormat();
-  const today = useToday();
+  const navigation = useNavigation();
   return (
-    <View
-      accessible
-      role="img"
+    <Pressable
+      role="button"
       aria-label={`${format.date(date, "long")}: ${format.percent(compliance)}`}
-      style={styles.day}
+      disabled={date > today}
+      onPress={() => navigation.navigate("Tabs", { screen: "Logs", params: logsOn(date, today) })}
+      style={pressable(styles.day)}
     >
       <Text variant="caption" align="center" tabular>
         {/* Rounded down, so that a day with a miss never reads 100. */}
@@ -61,7 +68,7 @@ function DayBar({ date, compliance }: WeeklyReport["days"][number]): ReactNode {
       <Text variant="caption" tone={date === today ? "primary" : "muted"} lines={1}>
         {format.weekday(weekdayOf(date))}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 

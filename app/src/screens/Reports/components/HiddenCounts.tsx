@@ -1,10 +1,11 @@
 import { EXCEPTION_KINDS, type ExceptionCounts } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Card, IconTile, Inline, Stack, Text } from "#components/index.ts";
 import type { Emblem } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { dotted } from "#services/reports/wording.ts";
 
 type Kind = keyof ExceptionCounts;
 
@@ -19,22 +20,27 @@ const EMBLEMS: Record<Kind, Emblem> = {
   refused: { icon: "close-octagon-outline", tone: "danger" },
 };
 
-/** What the percentage could hide, with whatever happened first. */
+/** What the percentage could hide. Those at zero share a line. */
 export function HiddenCounts({ counts }: { counts: ExceptionCounts }): ReactNode {
   const { t } = useTranslation("reports");
-  const kinds = [...EXCEPTION_KINDS].sort(
-    (one, other) => Math.sign(counts[other]) - Math.sign(counts[one]),
-  );
+  const some = EXCEPTION_KINDS.filter((kind) => counts[kind] > 0);
+  const none = EXCEPTION_KINDS.filter((kind) => counts[kind] === 0);
   return (
     <Card>
       <Text variant="label" tone="muted">
         {t("behind")}
       </Text>
-      <View role="list" style={styles.list}>
-        {kinds.map((kind) => (
-          <Count key={kind} kind={kind} count={counts[kind]} />
-        ))}
-      </View>
+      {some.map((kind) => (
+        <Count key={kind} kind={kind} count={counts[kind]} />
+      ))}
+      {none.length > 0 && (
+        <Stack gap={2}>
+          <Text variant="label">{t("noneOf")}</Text>
+          <Text variant="note" tone="muted">
+            {dotted(none.map((kind) => t(`counts.${kind}`)))}
+          </Text>
+        </Stack>
+      )}
     </Card>
   );
 }
@@ -42,15 +48,13 @@ export function HiddenCounts({ counts }: { counts: ExceptionCounts }): ReactNode
 function Count({ kind, count }: { kind: Kind; count: number }): ReactNode {
   const { t } = useTranslation("reports");
   const format = useFormat();
-  const tone = count > 0 ? EMBLEMS[kind].tone : "muted";
+  const { icon, tone } = EMBLEMS[kind];
   return (
-    <View accessible role="listitem">
+    <View accessible>
       <Inline gap={12}>
-        <IconTile icon={EMBLEMS[kind].icon} tone={tone} size={32} />
+        <IconTile icon={icon} tone={tone} size={32} />
         <Stack grow>
-          <Text variant={count > 0 ? "label" : "note"} tone={count > 0 ? "text" : "muted"}>
-            {t(`counts.${kind}`)}
-          </Text>
+          <Text variant="label">{t(`counts.${kind}`)}</Text>
         </Stack>
         <Text variant="strong" tone={tone} tabular>
           {format.number(count)}
@@ -59,5 +63,3 @@ function Count({ kind, count }: { kind: Kind; count: number }): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: 8 } });

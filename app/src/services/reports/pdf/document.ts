@@ -27,7 +27,7 @@ export function weekAsHtml(edition: Edition): string {
           <div><b class="brand">Holdline · ${t("document.title")}</b><h1>${name}</h1></div>
           <div>
             <b>${week}</b>
-            <p class="muted">${t("asOf", { when: format.dateTime(report.generatedAt) })}</p>
+            <p class="muted">${t("asOf", { when: format.dateTime(report.generatedAt, "withYear") })}</p>
             <p class="muted">${t("document.timezone", { timezone })}</p>
           </div>
         </header>
