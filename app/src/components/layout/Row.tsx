@@ -7,7 +7,6 @@ import { pressable } from "../buttons/pressable.ts";
 import { Icon, IconTile } from "../media/Icon.tsx";
 import { Captioned } from "../typography/Captioned.tsx";
 import { Text } from "../typography/Text.tsx";
-import { Inline } from "./Stack.tsx";
 
 type RowProps = {
   icon?: IconName;
@@ -80,20 +79,6 @@ export function Row({
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
-  );
-}
-
-type DetailProps = { label: string; value: string; tone?: Ink };
-
-/** One line of a card that lists facts. */
-export function Detail({ label, value, tone }: DetailProps): ReactNode {
-  return (
-    <Inline gap={16} align="start" justify="between">
-      <Text tone="muted">{label}</Text>
-      <Text variant="strong" tone={tone} align="right">
-        {value}
-      </Text>
-    </Inline>
   );
 }
 

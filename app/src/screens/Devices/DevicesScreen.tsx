@@ -1,11 +1,9 @@
-import type { ListedDevice } from "@holdline/core";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Banner,
   Button,
-  ConfirmSheet,
   EmptyCard,
   QueryView,
   Screen,
@@ -22,27 +20,23 @@ import { IDLE_MS } from "#hooks/useIdleLock.ts";
 import { PinForm, useTeam } from "#screens/Team/index.ts";
 import { DeviceNameForm } from "./components/DeviceNameForm.tsx";
 import { DeviceRow } from "./components/DeviceRow.tsx";
+import { SharedDevice } from "./components/SharedDevice.tsx";
 
 export function DevicesScreen(): ReactNode {
-  const { t } = useTranslation(["team", "common"]);
-  const { api, auth } = useServices();
+  const { t } = useTranslation("team");
+  const { auth } = useServices();
   const { system } = usePlatform();
-  const { person, link, deviceId } = useAuth();
+  const { person, link } = useAuth();
   const navigation = useNavigation();
   const format = useFormat();
   const id = useRestaurantId();
   const members = useTeam().data?.members;
-  const sheets = useSheets<"link" | "pin" | "edit" | "unlink">();
-  const [chosen, setChosen] = useState<ListedDevice | null>(null);
+  const sheets = useSheets<"link" | "pin">();
   const devices = useDevices();
 
   const me = members?.find(({ userId }) => userId === person?.id);
   const linkedHere = link?.restaurantId === id;
-  const finish = () => devices.refetch().then(sheets.close);
-  const unlink = (device: ListedDevice) =>
-    device.id === deviceId
-      ? auth.unlinkDevice()
-      : api.unlinkDevice({ params: { id, deviceId: device.id } });
+  const reload = () => devices.refetch();
 
   return (
     <Screen
@@ -84,14 +78,7 @@ export function DevicesScreen(): ReactNode {
                 />
               )}
               {shared.map((device) => (
-                <DeviceRow
-                  key={device.id}
-                  device={device}
-                  onPress={() => {
-                    setChosen(device);
-                    sheets.open("edit");
-                  }}
-                />
+                <SharedDevice key={device.id} device={device} onChanged={reload} />
               ))}
             </Section>
             {personal.length > 0 && (
@@ -110,38 +97,12 @@ export function DevicesScreen(): ReactNode {
         <DeviceNameForm
           name={system.deviceName}
           submitLabel={t("devices.linkConfirm")}
-          onSave={(name) => auth.linkDevice(name).then(finish)}
+          onSave={(name) => auth.linkDevice(name).then(reload).then(sheets.close)}
         />
       </Sheet>
       <Sheet {...sheets.propsOf("pin")} title={t("pin.new")} caption={me?.name}>
         {me && <PinForm member={me} onDone={sheets.close} />}
       </Sheet>
-      {chosen && (
-        <>
-          <Sheet {...sheets.propsOf("edit")} title={chosen.name}>
-            <DeviceNameForm
-              name={chosen.name}
-              submitLabel={t("common:actions.save")}
-              onSave={(name) =>
-                api.linkDevice({ params: { id, deviceId: chosen.id }, body: { name } }).then(finish)
-              }
-            />
-            <Button
-              variant="plain"
-              tone="danger"
-              label={t("devices.unlink")}
-              onPress={() => sheets.open("unlink")}
-            />
-          </Sheet>
-          <ConfirmSheet
-            {...sheets.propsOf("unlink")}
-            title={t("devices.unlinkQuestion", { name: chosen.name })}
-            text={t("devices.unlinkText")}
-            confirmLabel={t("devices.unlink")}
-            onConfirm={() => unlink(chosen).then(finish)}
-          />
-        </>
-      )}
     </Screen>
   );
 }

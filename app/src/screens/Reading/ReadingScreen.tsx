@@ -1,5 +1,4 @@
 import { findArea } from "@holdline/core";
-import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, QueryView, Screen } from "#components/index.ts";
@@ -7,6 +6,7 @@ import { useApprove } from "#hooks/useApprove.ts";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
 import { useSetup } from "#hooks/useLog.ts";
 import { useRefreshRecords } from "#hooks/useRecords.ts";
+import type { ScreenProps } from "#routes.ts";
 import { CorrectiveChain } from "./components/CorrectiveChain.tsx";
 import { ReadingFacts } from "./components/ReadingFacts.tsx";
 import { ReadingHero } from "./components/ReadingHero.tsx";
@@ -16,7 +16,7 @@ import { useReading } from "./hooks/useReading.ts";
 
 export type ReadingParams = { readingId: string };
 
-export function ReadingScreen({ route }: StaticScreenProps<ReadingParams>): ReactNode {
+export function ReadingScreen({ route }: ScreenProps<ReadingParams>): ReactNode {
   const { t } = useTranslation("logs");
   const { readingId } = route.params;
   const setup = useSetup();

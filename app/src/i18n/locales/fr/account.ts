@@ -62,7 +62,7 @@ export const account: typeof en = {
   settings: {
     title: "Réglages",
     review: "Vérification",
-    reviewCaption: "Approbations et validations",
+    reviewCaption: "Approbations et signatures",
     setup: "Configuration",
     setupCaption: "Zones, produits et horaires",
     team: "Équipe",

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyCard, QueryView, Screen, SearchField } from "#components/index.ts";
 import { useSetup } from "#hooks/useLog.ts";
 import { OfflineBanner } from "#screens/Setup/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import type { Guide } from "../hooks/useCatalog.ts";
 import { useChecklist } from "../hooks/useChecklist.ts";
 import { GuideRow } from "./GuideRow.tsx";
@@ -34,7 +35,7 @@ export function CatalogBrowser({ catalog, areaId, onGuideRead }: CatalogBrowserP
     const areas = setup.areas.filter(
       ({ active, productIds }) => active && products.some(({ id }) => productIds.includes(id)),
     );
-    return [item.sku, ...areas.map(({ name }) => name)].join(" · ");
+    return dotted([item.sku, ...areas.map(({ name }) => name)]);
   }
 
   return (

@@ -16,6 +16,7 @@ import {
   useSheets,
   useSnackbar,
 } from "#components/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { useCatalogActions, type Guide } from "../hooks/useCatalog.ts";
 import { useChecklist } from "../hooks/useChecklist.ts";
 import { ItemChecklist } from "./ItemChecklist.tsx";
@@ -88,7 +89,7 @@ export function GuideReview({ guide, catalog, onClose }: GuideReviewProps): Reac
             {guide.skipped.count > 0 && (
               <Banner
                 title={t("guide.skipped", { count: guide.skipped.count })}
-                text={guide.skipped.examples.join(" · ")}
+                text={dotted(guide.skipped.examples)}
               />
             )}
             {fresh.length > 0 && known > 0 && (

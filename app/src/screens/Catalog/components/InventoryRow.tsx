@@ -24,17 +24,16 @@ export function InventoryRow({ link }: { link: InventoryLink | null }): ReactNod
   const errorText = useErrorText();
   const actions = useCatalogActions();
   const sheets = useSheets<"link" | "manage" | "unlink">();
-  const updated =
-    link?.refreshedAt && t("inventory.updated", { when: format.dateTime(link.refreshedAt) });
+  const caption = link?.refreshedAt
+    ? t("inventory.updated", { when: format.dateTime(link.refreshedAt) })
+    : t("inventory.caption");
 
   return (
     <>
       <Row
         icon="link-variant"
         title={t(link ? "inventory.linked" : "inventory.link")}
-        caption={
-          link ? [link.accountId, updated].filter(Boolean).join(" · ") : t("inventory.caption")
-        }
+        caption={caption}
         onPress={() => sheets.open(link ? "manage" : "link")}
       />
       {link?.failure ? (

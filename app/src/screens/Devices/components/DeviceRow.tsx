@@ -8,13 +8,9 @@ import { useNow } from "#hooks/useNow.ts";
 
 const LONG_SILENCE_MS = 4 * HOUR_MS;
 
-export function DeviceRow({
-  device,
-  onPress,
-}: {
-  device: ListedDevice;
-  onPress?(): void;
-}): ReactNode {
+type DeviceRowProps = { device: ListedDevice; onPress?(): void };
+
+export function DeviceRow({ device, onPress }: DeviceRowProps): ReactNode {
   const { t } = useTranslation("team");
   const { deviceId } = useAuth();
   const format = useFormat();

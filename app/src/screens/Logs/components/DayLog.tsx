@@ -38,9 +38,7 @@ export function DayLog({ date, areaId }: DayFilter): ReactNode {
       ))
       .with({ kind: "offLine" }, ({ record }) => <OffLineRow record={record} />)
       .with({ kind: "refusedHeading" }, () => (
-        <Section title={t("refusedTitle")} caption={t("refusedText")}>
-          {null}
-        </Section>
+        <Section title={t("refusedTitle")} caption={t("refusedText")} />
       ))
       .exhaustive();
 

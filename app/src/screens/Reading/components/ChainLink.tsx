@@ -29,7 +29,7 @@ export function ChainLink({ link, date, last }: ChainLinkProps): ReactNode {
         {!last && <View style={[styles.thread, { backgroundColor: surface.well }]} />}
       </Stack>
       <View style={[styles.words, !last && styles.spaced]}>
-        <Text variant="strong" struck={link.struck}>
+        <Text variant="label" struck={link.struck}>
           {link.text}
         </Text>
         <Text variant="note" tone="muted">

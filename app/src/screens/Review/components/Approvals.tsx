@@ -22,9 +22,7 @@ export function Approvals({ agenda: { toApprove, own } }: { agenda: Agenda }): R
       renderItem={(reading, index) => (
         <>
           {index === toApprove.length && (
-            <Section title={t("review.yours")} caption={t("review.yoursText")}>
-              {null}
-            </Section>
+            <Section title={t("review.yours")} caption={t("review.yoursText")} />
           )}
           <ManualReading reading={reading} approvable={index < toApprove.length} />
         </>

@@ -48,9 +48,7 @@ export function SetAside(): ReactNode {
                 <Section
                   title={t(`setAside.${item.standing}`)}
                   caption={t(`setAside.${item.standing}Text`)}
-                >
-                  {null}
-                </Section>
+                />
               )}
               <FactRow item={item} />
               {item === bundle.at(-1) && item.standing === "held" && (

@@ -51,9 +51,7 @@ export function SignOff({ firstDate, unsigned }: SignOffProps): ReactNode {
               keyOf={({ chapter }) => chapter.id}
               renderItem={({ pile, chapter }) => (
                 <>
-                  {chapter === day[pile][0] && (
-                    <Section title={t(`signOff.${pile}`)}>{null}</Section>
-                  )}
+                  {chapter === day[pile][0] && <Section title={t(`signOff.${pile}`)} />}
                   <SessionToSign chapter={chapter} photosToCheck={photosToCheck} />
                 </>
               )}

@@ -4,13 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Row } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 
-export function ScheduleRow({
-  schedule,
-  onPress,
-}: {
-  schedule: Schedule;
-  onPress(): void;
-}): ReactNode {
+type ScheduleRowProps = { schedule: Schedule; onPress(): void };
+
+export function ScheduleRow({ schedule, onPress }: ScheduleRowProps): ReactNode {
   const { t } = useTranslation("setup");
   const format = useFormat();
   const { timesOfDay, weekdays, graceMin } = schedule;

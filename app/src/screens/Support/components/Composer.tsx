@@ -7,13 +7,9 @@ import { useApi } from "#hooks/useApi.ts";
 import { useDraft, type Draft } from "../hooks/useDraft.ts";
 import { useSupportRefresh } from "../hooks/useSupportPages.ts";
 
-export function Composer({
-  authorId,
-  threadId,
-}: {
-  authorId: string;
-  threadId: string;
-}): ReactNode {
+type ComposerProps = { authorId: string; threadId: string };
+
+export function Composer({ authorId, threadId }: ComposerProps): ReactNode {
   const { t } = useTranslation(["support", "common"]);
   const api = useApi();
   const refresh = useSupportRefresh();

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Text, useSnackbar } from "#components/index.ts";
 import { useApi } from "#hooks/useApi.ts";
 import { LANGUAGE_NAMES } from "#i18n/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { useCustomerWords } from "../hooks/useCustomerWords.ts";
 import { useSupportRefresh } from "../hooks/useSupportPages.ts";
 
@@ -23,7 +24,7 @@ export function CustomerBar({ threadId, customer, unansweredId }: CustomerBarPro
   return (
     <>
       <Text variant="note" tone="muted" align="center" selectable>
-        {[describe(customer), LANGUAGE_NAMES[customer.locale]].filter(Boolean).join(" · ")}
+        {dotted([describe(customer), LANGUAGE_NAMES[customer.locale]])}
       </Text>
       {unansweredId !== undefined && (
         <Button

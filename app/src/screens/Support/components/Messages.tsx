@@ -6,6 +6,7 @@ import { Card, Text } from "#components/index.ts";
 import { CARD_GAP, GUTTER } from "#constants/theme.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useNow } from "#hooks/useNow.ts";
+import { dotted } from "#services/reports/wording.ts";
 
 type MessagesProps = { newestFirst: ChatMessage[]; asStaff: boolean; onOldestReached(): void };
 
@@ -44,14 +45,14 @@ function Bubble({ message, ours, now }: BubbleProps): ReactNode {
         </Card>
       </View>
       <Text variant="caption" tone="muted">
-        {byline.filter(Boolean).join(" · ")}
+        {dotted(byline)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER },
+  content: { paddingHorizontal: GUTTER, paddingVertical: CARD_GAP },
   message: { gap: 4, paddingVertical: CARD_GAP / 2 },
   ours: { alignItems: "flex-end" },
   theirs: { alignItems: "flex-start" },

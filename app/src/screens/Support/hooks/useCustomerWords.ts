@@ -1,5 +1,6 @@
 import type { Customer } from "@holdline/core";
 import { useTranslation } from "react-i18next";
+import { dotted } from "#services/reports/wording.ts";
 
 const NAMED_RESTAURANTS = 2;
 
@@ -11,6 +12,6 @@ export function useCustomerWords(): (customer: Customer) => string {
       .slice(0, NAMED_RESTAURANTS)
       .map(({ name, role }) => `${name} (${t(`roles.${role}`)})`);
     const others = restaurants.length - named.length;
-    return [email, ...named, others > 0 && `+${others}`].filter(Boolean).join(" · ");
+    return dotted([email, ...named, others > 0 && `+${others}`]);
   };
 }

@@ -17,6 +17,7 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useApi } from "#hooks/useApi.ts";
 import { LANGUAGE_NAMES } from "#i18n/index.ts";
 import { useCustomerWords, useSupportRefresh } from "#screens/Support/index.ts";
+import { dotted } from "#services/reports/wording.ts";
 import { WaitingBadge } from "./WaitingBadge.tsx";
 
 export function CallBackCard({ callBack, now }: { callBack: CallBack; now: Instant }): ReactNode {
@@ -48,7 +49,7 @@ export function CallBackCard({ callBack, now }: { callBack: CallBack; now: Insta
       {note ? <Text selectable>{note}</Text> : null}
       <Text variant="note" tone="muted" selectable>
         {customer
-          ? `${t("signedIn", { name: customer.name })} · ${describe(customer)}`
+          ? dotted([t("signedIn", { name: customer.name }), describe(customer)])
           : t("signedOut")}
       </Text>
       <Inline gap={4} wrap>

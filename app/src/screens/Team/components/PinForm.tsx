@@ -45,6 +45,7 @@ export function PinForm({ member, onDone }: { member?: Member; onDone(): void })
   }
   return (
     <>
+      {member?.hasPin && <Text tone="muted">{t("pin.replaces", { name: member.name })}</Text>}
       {!member && (
         <form.AppField name="name">
           {(field) => <field.Text label={t("addCrew.name")} kind="name" autoFocus />}
