@@ -92,12 +92,16 @@ export function openDatabase(url: string, log: Logger): Database {
     stream: () => new GatheringSocket(),
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
+    async onConnect(client) {
+      client.on("error", noteLoss);
+      // Or a server that hangs or loses power would keep its restaurants locked for hours.
+      await client.query("set idle_in_transaction_session_timeout = '30s'");
+    },
   });
   // Unheard, a dropped connection would end the process. The pool opens another when it needs one.
   function noteLoss({ message }: Error): void {
     if (!pool.ending) log.warn({ cause: message }, "Lost a database connection");
   }
-  pool.on("connect", (client) => client.on("error", noteLoss));
   pool.on("error", () => {});
 
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
