@@ -10,14 +10,10 @@ import {
 } from "@holdline/core";
 import { useStore } from "zustand";
 import { useServices } from "#contexts/ServicesProvider.tsx";
-import type { LogState } from "#services/log/logbook.ts";
 import { findSession, sessionStates } from "#services/log/sessions.ts";
 import { useLastKnown } from "./useLastKnown.ts";
 import { useNow } from "./useNow.ts";
-
-export function useLog(): LogState {
-  return useStore(useServices().log.store);
-}
+import { useWhileInFront } from "./useWhileInFront.ts";
 
 /** For screens inside a restaurant, which open only once its setup is on the phone. */
 export function useSetup(): Setup {
@@ -25,7 +21,8 @@ export function useSetup(): Setup {
 }
 
 export function useEntries(): Entry[] {
-  return useLog().entries;
+  const { store } = useServices().log;
+  return useWhileInFront(store.subscribe, () => store.getState().entries);
 }
 
 export function useSessions(): SessionState[] {

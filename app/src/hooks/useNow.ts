@@ -1,29 +1,25 @@
-import { SECOND_MS, type Instant } from "@holdline/core";
-import { useEffect, useState } from "react";
+import { SECOND_MS, toInstant, type Instant } from "@holdline/core";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
+import type { Cancel } from "#platform/system.ts";
 import { createTimer } from "#services/timer.ts";
+import { together } from "#services/watchers.ts";
+import { useWhileInFront } from "./useWhileInFront.ts";
 
-/** The app's time, read again every so often, and at once when the clock or the log changes. */
-export function useNow(everyMs: number = 10 * SECOND_MS): Instant {
-  const { clock, log } = useServices();
+const USUAL_TICK_MS = 10 * SECOND_MS;
+
+/** The app's time to the second. It redraws every so often, and at once when the clock is corrected. */
+export function useNow(everyMs: number = USUAL_TICK_MS): Instant {
+  const { clock } = useServices();
   const { system } = usePlatform();
-  const [now, setNow] = useState(clock.now);
 
-  useEffect(() => {
-    const timer = createTimer(system, tick);
-    function tick(): void {
-      setNow(clock.now());
+  function subscribe(onChange: () => void): Cancel {
+    const timer = createTimer(system, () => {
       timer.restart(everyMs);
-    }
+      onChange();
+    });
     timer.restart(everyMs);
-    const watchers = [
-      timer.cancel,
-      clock.store.subscribe(tick),
-      log.store.subscribe(tick),
-      system.onActiveChange(tick),
-    ];
-    return () => watchers.forEach((cancel) => cancel());
-  }, [clock, log, system, everyMs]);
+    return together(timer.cancel, clock.store.subscribe(onChange), system.onActiveChange(onChange));
+  }
 
-  return now;
+  return useWhileInFront(subscribe, () => toInstant(new Date(clock.now()).setUTCMilliseconds(0)));
 }

@@ -1,7 +1,8 @@
-import { useStore } from "zustand";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import type { SyncStatus } from "#services/sync/status.ts";
+import { useWhileInFront } from "./useWhileInFront.ts";
 
 export function useSyncStatus(): SyncStatus {
-  return useStore(useServices().sync.store);
+  const { store } = useServices().sync;
+  return useWhileInFront(store.subscribe, store.getState);
 }

@@ -11,7 +11,6 @@ export function useQueueItems(): UseQueryResult<QueueItem[]> {
     queryKey: ["queue", useSyncStatus().revision],
     queryFn: () => sync.items(MOST_LISTED),
     placeholderData: keepPreviousData,
-    networkMode: "always",
     gcTime: 0,
   });
 }

@@ -30,7 +30,6 @@ export function NearbyList(): ReactNode {
   const hasOne = useThermometer(({ paired }) => paired !== null);
   const pair = useMutation({
     mutationFn: thermometer.pair,
-    networkMode: "always",
     onSuccess: () => ui.haptic("success"),
   });
   const spinner = <ActivityIndicator aria-hidden color={ink.primary} />;
