@@ -8,7 +8,8 @@ export { ThumbButton } from "./components/ThumbButton.tsx";
 export { Thumbnail } from "./components/Thumbnail.tsx";
 export { Viewfinder } from "./components/Viewfinder.tsx";
 export { useSessionWords } from "./hooks/useSessionWords.ts";
-export { useCapture, useShutter } from "./hooks/useShutter.ts";
+export { useShutter } from "./hooks/useShutter.ts";
+export { useThermometerButton } from "./hooks/useThermometerButton.ts";
 export { PHASE_EMBLEMS, phaseOf } from "./phase.ts";
 export { TempingScreen } from "./TempingScreen.tsx";
 

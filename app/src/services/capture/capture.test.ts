@@ -19,10 +19,10 @@ async function kitchen(time = realTime(server.clock)) {
     phone,
     capture,
     subject: (name: string) => ({ sessionId: session!.id, productId: restaurant.product(name).id }),
-    shoot: () => capture.take(async () => phone.photos.takePicture()),
+    shoot: () => capture.take(Promise.resolve(phone.photos.takePicture())),
     readings: () => log.store.getState().entries.filter(({ kind }) => kind === "reading"),
     recognize: (picture = phone.photos.takePicture()) =>
-      capture.recognize(picture, restaurant.area().id, restaurant.setup.products),
+      capture.recognize(Promise.resolve(picture), restaurant.area().id, restaurant.setup.products),
   };
 }
 
@@ -70,7 +70,7 @@ describe("a shot", () => {
       passSeconds(5.1);
       return phone.photos.takePicture();
     }
-    await expect(capture.take(slowCamera)).rejects.toMatchObject({ reason: "capture_too_slow" });
+    await expect(capture.take(slowCamera())).rejects.toMatchObject({ reason: "capture_too_slow" });
     expect(await phone.photos.keptKeys()).toEqual([]);
   });
 
@@ -126,6 +126,13 @@ describe("recognition", () => {
     });
     const { width } = await sharp(await sent.arrayBuffer()).metadata();
     expect(width).toBe(RECOGNITION_PICTURE.longSide);
+  });
+
+  test("gives way to the list when the camera fails", async () => {
+    const { restaurant, capture } = await kitchen();
+    const picture = Promise.reject(new Error("The camera has closed."));
+    const recognition = capture.recognize(picture, restaurant.area().id, restaurant.setup.products);
+    expect(await recognition).toEqual({ kind: "unavailable" });
   });
 
   test("is offered from 0.6, and only when the best label is the area's", async () => {

@@ -1,7 +1,6 @@
 import {
   MIN_CONFIDENCE,
   photoKeySchema,
-  RECOGNITION_PICTURE,
   RECOGNITION_TIMEOUT_MS,
   type Match,
   type Product,
@@ -11,6 +10,7 @@ import type { Api } from "#api/client.ts";
 import type { Database } from "#db/database.ts";
 import type { ServicePlatform } from "#platform/index.ts";
 import type { Picture } from "#platform/photos.ts";
+import type { LogPhotos } from "../log/photos.ts";
 
 export type Suggestion = { product: Product; confidence: number };
 
@@ -24,7 +24,7 @@ const thumbnailKeysSchema = z.record(z.string(), photoKeySchema.nullable());
 
 export type Recognizer = {
   /** Settles within the time limit and never rejects, since the crew can always pick by hand. */
-  recognize(picture: Picture, areaId: string, products: Product[]): Promise<Recognition>;
+  recognize(picture: Promise<Picture>, areaId: string, products: Product[]): Promise<Recognition>;
   /** Each product's most typical photo, as the server last named it. */
   thumbnailKeys(restaurantId: string): Promise<z.infer<typeof thumbnailKeysSchema>>;
 };
@@ -32,7 +32,8 @@ export type Recognizer = {
 export type RecognizerParts = {
   api: Pick<Api, "recognize" | "listProductKnowledge">;
   db: Database;
-  platform: Pick<ServicePlatform, "photos" | "system">;
+  photos: Pick<LogPhotos, "forRecognition">;
+  platform: Pick<ServicePlatform, "system">;
 };
 
 export function weighMatches(matches: Match[], products: Product[]): Recognition {
@@ -44,27 +45,30 @@ export function weighMatches(matches: Match[], products: Product[]): Recognition
   return { kind: "confident", best, others: others.filter((other) => other !== undefined) };
 }
 
-export function createRecognizer({ api, db, platform }: RecognizerParts): Recognizer {
-  const { photos, system } = platform;
-
+export function createRecognizer({ api, db, photos, platform }: RecognizerParts): Recognizer {
   async function ask(picture: Picture, areaId: string, signal: AbortSignal): Promise<Match[]> {
-    const file = await photos.asUpload(await photos.shrink(picture, RECOGNITION_PICTURE));
+    const file = await photos.forRecognition(picture);
     return (await api.recognize({ file, fields: { areaId }, signal })).matches;
   }
 
+  /** The request's own timeout wouldn't cover shrinking the picture or renewing a token. */
+  function askInTime(picture: Picture, areaId: string): Promise<Match[]> {
+    return new Promise((resolve, reject) => {
+      const request = new AbortController();
+      request.signal.addEventListener("abort", reject);
+      const cancelLimit = platform.system.after(RECOGNITION_TIMEOUT_MS, () => request.abort());
+      void ask(picture, areaId, request.signal).then(resolve, reject).finally(cancelLimit);
+    });
+  }
+
   return {
-    recognize: (picture, areaId, products) =>
-      new Promise((resolve) => {
-        const request = new AbortController();
-        function giveUp(): void {
-          request.abort();
-          resolve({ kind: "unavailable" });
-        }
-        const cancelLimit = system.after(RECOGNITION_TIMEOUT_MS, giveUp);
-        void ask(picture, areaId, request.signal)
-          .then((matches) => resolve(weighMatches(matches, products)), giveUp)
-          .finally(cancelLimit);
-      }),
+    async recognize(picture, areaId, products) {
+      try {
+        return weighMatches(await askInTime(await picture, areaId), products);
+      } catch {
+        return { kind: "unavailable" };
+      }
+    },
 
     async thumbnailKeys(restaurantId) {
       const name = `thumbnails/${restaurantId}`;

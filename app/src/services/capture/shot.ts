@@ -7,8 +7,6 @@ import type { LogPhotos } from "../log/photos.ts";
 import { bestEffort } from "../oneAtATime.ts";
 import type { Thermometer } from "../thermometer/index.ts";
 
-export type TakePicture = () => Promise<Picture>;
-
 /** What a reading is of. A re-temp names the reading that it follows. */
 export type Subject = { sessionId: string; productId: string; parentReadingId?: string };
 
@@ -37,11 +35,11 @@ const AT_THE_TAP: Partial<Record<Refusal, string>> = {
 
 export async function takeShot(
   { clock, log, photos, thermometer }: ShotParts,
-  takePicture: TakePicture,
+  exposure: Promise<Picture>,
 ): Promise<Shot> {
   const [{ tempF, at, serial }, { picture, photoAt }] = await Promise.all([
     thermometer.measure(),
-    takePicture().then((picture) => ({ picture, photoAt: clock.now() })),
+    exposure.then((picture) => ({ picture, photoAt: clock.now() })),
   ]);
   const evidence = { tempF, photoAt, probeSerial: serial };
   const moment = { at, clock: clock.evidence() };

@@ -1,7 +1,10 @@
+import { RECOGNITION_PICTURE } from "@holdline/core";
+import { Mutex } from "async-mutex";
 import { AppError } from "#api/AppError.ts";
 import type { Credentials } from "#api/client.ts";
 import type { Database } from "#db/database.ts";
 import type { ServicePlatform } from "#platform/index.ts";
+import type { UploadPart } from "#platform/network.ts";
 import type { JpegSize, Picture } from "#platform/photos.ts";
 
 /** About 100 KB for a pan of food. */
@@ -10,6 +13,8 @@ export const KEPT_PHOTO: JpegSize = { longSide: 1024, quality: 0.65 };
 export type PhotoSource = { uri: string; cacheKey: string; headers?: Record<string, string> };
 
 export type LogPhotos = {
+  /** The small copy that the recognition model is sent. */
+  forRecognition(picture: Picture): Promise<UploadPart>;
   /** Compresses a picture and keeps it for a fact to cite. */
   keep(picture: Picture): Promise<string>;
   /** Gives a kept photo up, unless a fact in the queue cites it. */
@@ -25,14 +30,22 @@ export function createLogPhotos(
   db: Database,
   credentials: Credentials,
 ): LogPhotos {
+  const decoder = new Mutex();
+
+  /** Each decodes the full picture. Side by side, the one that crew wait for would take twice as long. */
+  function shrink(picture: Picture, size: JpegSize): Promise<Picture> {
+    return decoder.runExclusive(() => photos.shrink(picture, size));
+  }
+
   async function removeUncited(keys: string[]): Promise<void> {
     const cited = new Set(await db.use(({ queue }) => queue.photoKeys()));
     for (const key of keys) if (!cited.has(key)) await photos.remove(key);
   }
 
   return {
+    forRecognition: async (picture) => photos.asUpload(await shrink(picture, RECOGNITION_PICTURE)),
     keep: async (picture) =>
-      photos.keep(await photos.shrink(picture, KEPT_PHOTO).catch(unsaved)).catch(unsaved),
+      photos.keep(await shrink(picture, KEPT_PHOTO).catch(unsaved)).catch(unsaved),
     release: (key) => removeUncited([key]),
     sweep: async () => removeUncited(await photos.keptKeys()),
     async source(cacheKey) {

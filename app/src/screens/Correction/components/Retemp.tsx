@@ -3,12 +3,13 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Screen } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
-import { usePlatform } from "#contexts/ServicesProvider.tsx";
+import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import {
   CaptureControl,
   LiveReading,
   ManualSheet,
-  useCapture,
+  useShutter,
+  useThermometerButton,
   Viewfinder,
 } from "#screens/Temping/index.ts";
 import { Advice } from "./Advice.tsx";
@@ -17,6 +18,7 @@ type RetempProps = { correction: Correction; onDone(): void };
 
 export function Retemp({ correction, onDone }: RetempProps): ReactNode {
   const { t } = useTranslation(["correction", "common"]);
+  const { capture } = useServices();
   const { ui } = usePlatform();
   const format = useFormat();
   const [byHand, setByHand] = useState(false);
@@ -28,9 +30,11 @@ export function Retemp({ correction, onDone }: RetempProps): ReactNode {
     ui.haptic(attempt && isInRange(tempF, attempt.target) ? "success" : "error");
     onDone();
   }
-  const shutter = useCapture(!byHand, (shot) =>
-    shot.logAs(subject).then(finish).finally(shot.abandon),
-  );
+  const shutter = useShutter(async (picture) => {
+    const shot = await capture.take(picture);
+    await shot.logAs(subject).then(finish).finally(shot.abandon);
+  });
+  useThermometerButton(() => !byHand && shutter.press());
 
   return (
     <Screen

@@ -14,8 +14,8 @@ export function StepPhoto({ reading, stepIndex, onDone }: StepPhotoProps): React
   const { log, photos } = useServices();
   const { sessionId, id: readingId, productName } = reading;
   const texts = useStepTexts(reading);
-  const shutter = useShutter(async (takePicture) => {
-    const photoKey = await photos.keep(await takePicture());
+  const shutter = useShutter(async (picture) => {
+    const photoKey = await photos.keep(await picture);
     await log.record({ kind: "step", sessionId, readingId, stepIndex, photoKey });
     onDone();
   });

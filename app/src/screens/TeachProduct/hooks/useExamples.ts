@@ -1,7 +1,6 @@
-import { RECOGNITION_PICTURE, type Endpoints, type ResponseOf } from "@holdline/core";
+import type { Endpoints, ResponseOf } from "@holdline/core";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { usePlatform } from "#contexts/ServicesProvider.tsx";
-import { useApi } from "#hooks/useApi.ts";
+import { useServices } from "#contexts/ServicesProvider.tsx";
 import type { Picture } from "#platform/photos.ts";
 
 const LEARNING_POLL_MS = 700;
@@ -19,8 +18,7 @@ function isLearning(known: KnownProduct | undefined): boolean {
 }
 
 export function useExamples(productId: string): Examples {
-  const api = useApi();
-  const { photos } = usePlatform();
+  const { api, photos } = useServices();
   const queries = useQueryClient();
   const params = { id: productId };
   const refresh = () => queries.invalidateQueries({ queryKey: ["knowledge"] });
@@ -32,8 +30,7 @@ export function useExamples(productId: string): Examples {
       refetchInterval: ({ state }) => !state.error && isLearning(state.data) && LEARNING_POLL_MS,
     }),
     async teach(picture) {
-      const file = await photos.asUpload(await photos.shrink(picture, RECOGNITION_PICTURE));
-      await api.teachProduct({ params, file });
+      await api.teachProduct({ params, file: await photos.forRecognition(picture) });
       await refresh();
     },
     async remove(id) {

@@ -1,9 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState, type Ref } from "react";
+import { useRef, useState, type Ref } from "react";
 import { AppError } from "#api/AppError.ts";
 import { useSnackbar, type CameraHandle } from "#components/index.ts";
-import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
-import type { Shot } from "#services/capture/index.ts";
+import { usePlatform } from "#contexts/ServicesProvider.tsx";
+import type { Picture } from "#platform/photos.ts";
 
 export type Shutter = {
   camera: { ref: Ref<CameraHandle>; onReadyChange(ready: boolean): void };
@@ -13,9 +12,7 @@ export type Shutter = {
 };
 
 /** Runs one use of the camera at a time, and says why if it fails. */
-export function useShutter(
-  shoot: (takePicture: CameraHandle["takePicture"]) => Promise<unknown>,
-): Shutter {
+export function useShutter(shoot: (picture: Promise<Picture>) => Promise<unknown>): Shutter {
   const { ui } = usePlatform();
   const snackbar = useSnackbar();
   const camera = useRef<CameraHandle>(null);
@@ -31,9 +28,7 @@ export function useShutter(
     setBusy(true);
     ui.haptic("tap");
     try {
-      await shoot(() =>
-        lens.takePicture().catch(() => Promise.reject(new AppError("camera_failed"))),
-      );
+      await shoot(lens.takePicture().catch(() => Promise.reject(new AppError("camera_failed"))));
     } catch (error) {
       ui.haptic("error");
       snackbar.error(error);
@@ -43,15 +38,4 @@ export function useShutter(
   }
 
   return { camera: { ref: camera, onReadyChange: setReady }, ready, busy, press };
-}
-
-/** A shutter that takes the temperature too. While `armed`, the thermometer's button presses it. */
-export function useCapture(armed: boolean, onShot: (shot: Shot) => unknown): Shutter {
-  const { capture, thermometer } = useServices();
-  const focused = useIsFocused();
-  const shutter = useShutter((takePicture) => capture.take(takePicture).then(onShot));
-
-  const onButton = useEffectEvent(() => armed && focused && shutter.press());
-  useEffect(() => thermometer.onButton(() => onButton()), [thermometer]);
-  return shutter;
 }

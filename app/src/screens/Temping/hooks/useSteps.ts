@@ -3,7 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import { AIM, choicesOf, withRecognition, type Step } from "../steps.ts";
-import { useCapture, type Shutter } from "./useShutter.ts";
+import { useShutter, type Shutter } from "./useShutter.ts";
+import { useThermometerButton } from "./useThermometerButton.ts";
 
 type Steps = {
   step: Step;
@@ -18,13 +19,15 @@ export function useSteps({ session, items }: SessionState): Steps {
   const navigation = useNavigation();
   const [step, setStep] = useState(AIM);
 
-  const shutter = useCapture(step.kind === "aim" || step.kind === "result", (shot) => {
+  const shutter = useShutter(async (picture) => {
     const products = items.map(({ product }) => product);
-    void capture
-      .recognize(shot.picture, session.areaId, products)
-      .then((recognition) => setStep((current) => withRecognition(current, shot, recognition)));
+    // Asked first, so that it waits neither for the thermometer nor for the log's photo.
+    const answer = capture.recognize(picture, session.areaId, products);
+    const shot = await capture.take(picture);
     setStep({ kind: "pick", shot, choices: choicesOf(items), recognition: null });
+    void answer.then((found) => setStep((current) => withRecognition(current, shot, found)));
   });
+  useThermometerButton(() => (step.kind === "aim" || step.kind === "result") && shutter.press());
 
   const unnamed = step.kind === "pick" ? step.shot : null;
   useEffect(() => () => void unnamed?.abandon(), [unnamed]);
