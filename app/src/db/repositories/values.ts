@@ -16,6 +16,9 @@ export function valueRepository(sql: SqlConnection): ValueRepository {
       return (await selectValues(sql, jsonText(schema), query, [key]))[0];
     },
     set: (key, value) =>
-      sql.run("insert or replace into stored_values values (?, ?)", [key, JSON.stringify(value)]),
+      sql.run(
+        "insert into stored_values values (?, ?) on conflict do update set value = excluded.value",
+        [key, JSON.stringify(value)],
+      ),
   };
 }

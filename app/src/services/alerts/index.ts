@@ -139,7 +139,7 @@ export function createAlerts(parts: AlertParts): Alerts {
         gateway.onMessage(hear),
         auth.store.subscribe(follow),
         collectTimer.cancel,
-        ...plan.watch(),
+        plan.watch(),
         ...taps.watch(),
       ];
       register(listeningDevice(auth.store.getState()));

@@ -11,11 +11,15 @@ import type { AppClock } from "../clock/clock.ts";
 import type { Log } from "../log/log.ts";
 import { bestEffort, oneAtATime } from "../oneAtATime.ts";
 import type { Preferences } from "../preferences.ts";
+import { createTimer } from "../timer.ts";
+import { together } from "../watchers.ts";
 import type { Notifier, Plan } from "./notifier.ts";
 import { planAlarms } from "./plan.ts";
 import type { Shifts } from "./shifts.ts";
 
 const EXACT_ALARMS_ALLOWED = "exact alarms allowed";
+/** Planning reads the whole log, which a reading's result card shouldn't wait for. */
+const AFTER_LOG_CHANGE_MS = 250;
 
 /** Whether and why this phone will ring. */
 export type Readiness = {
@@ -32,7 +36,7 @@ export type PlanKeeper = {
   renew(): Promise<void>;
   askPermission(): Promise<void>;
   allowExactAlarms(): Promise<void>;
-  watch(): Cancel[];
+  watch(): Cancel;
 };
 
 export type PlanParts = {
@@ -105,15 +109,19 @@ export function createPlanKeeper(parts: PlanParts, notifier: Notifier, shifts: S
     watch() {
       const renewSoon = () => void bestEffort(renew());
       const rename = () => void bestEffort(nameChannels().then(renew));
+      const afterLogChange = createTimer(system, renewSoon);
       rename();
-      return [
-        ...[auth, log, clock].map((source) => source.store.subscribe(renewSoon)),
+      return together(
+        auth.store.subscribe(renewSoon),
+        clock.store.subscribe(renewSoon),
         preferences.store.subscribe(rename),
+        log.store.subscribe(() => afterLogChange.restart(AFTER_LOG_CHANGE_MS)),
+        afterLogChange.cancel,
         system.onActiveChange((inForeground) => {
           afresh ||= inForeground;
           renewSoon();
         }),
-      ];
+      );
     },
   };
 }

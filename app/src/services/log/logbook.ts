@@ -29,7 +29,13 @@ export type LogState = {
   entries: Entry[];
 };
 
-export type Change = { put?: Entry[]; remove?: string[]; setup?: Setup | null };
+export type Change = {
+  add?: Entry[];
+  /** Unlike added ones, these may be in the log already, which takes a search. */
+  put?: Entry[];
+  remove?: string[];
+  setup?: Setup | null;
+};
 
 /** The open restaurant's log: in SQLite first, and in memory only once that has committed. */
 export type Logbook = {
@@ -76,14 +82,15 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
     return { restaurantId, setup, entries: days.flat() };
   }
 
-  function mirror({ put = [], remove = [], setup }: Change): void {
+  function mirror({ add = [], put = [], remove = [], setup }: Change): void {
     const state = store.getState();
     const isOpen = (owned: { restaurantId: string }) => owned.restaurantId === state.restaurantId;
     const stale = new Set([...remove, ...put.map(({ id }) => id)]);
-    if (stale.size === 0 && !setup) return;
+    if (add.length + stale.size === 0 && !setup) return;
+    const kept = stale.size > 0 ? state.entries.filter(({ id }) => !stale.has(id)) : state.entries;
     store.setState({
       setup: setup && isOpen(setup) ? setup : state.setup,
-      entries: state.entries.filter(({ id }) => !stale.has(id)).concat(put.filter(isOpen)),
+      entries: kept.concat([...add, ...put].filter(isOpen)),
     });
   }
 
@@ -113,8 +120,9 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
       mutex.runExclusive(async () => {
         const { change, tally } = await db.transaction(async (tables) => {
           const made = await work(tables);
-          for (const entry of made.put ?? []) await tables.entries.put(entry);
-          for (const id of made.remove ?? []) await tables.entries.remove(id);
+          const { add = [], put = [], remove = [] } = made;
+          for (const entry of [...add, ...put]) await tables.entries.put(entry);
+          for (const id of remove) await tables.entries.remove(id);
           return { change: made, tally: await tables.queue.tally() };
         });
         onTally(tally);

@@ -93,16 +93,16 @@ export function createRecorder(parts: RecorderParts): Recorder {
   }
 
   async function write(work: (tables: Repositories) => Promise<Entry[]>): Promise<Entry[]> {
-    const { put } = await logbook
+    const { add } = await logbook
       .commit(async (tables) => {
         await clock.save(tables);
-        return { put: await work(tables) };
+        return { add: await work(tables) };
       })
       .catch((cause: unknown) => {
         throw /disk is full/.test(String(cause)) ? new AppError("storage_full", { cause }) : cause;
       });
     parts.onQueued();
-    return put;
+    return add;
   }
 
   async function record(draft: Draft, options: RecordOptions = {}): Promise<Entry | undefined> {

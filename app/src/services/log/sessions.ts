@@ -26,9 +26,10 @@ export function findSession(
   sessionId: string,
   now: Instant,
 ): Session | undefined {
+  const scheduled = sessionsAround(setup, now).find((session) => answersTo(session, sessionId));
+  if (scheduled) return scheduled;
   const entry = log.findLast((one) => one.sessionId === sessionId);
-  if (entry) return sessionOf(setup, entry);
-  return sessionsAround(setup, now).find((session) => answersTo(session, sessionId));
+  return entry && sessionOf(setup, entry);
 }
 
 /** The scheduled ones around `now`, soonest first, then any others with work on them, as started. */
