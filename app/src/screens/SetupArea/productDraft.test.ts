@@ -57,3 +57,15 @@ test("an area takes no second product of the same name, but a product keeps its 
   const product = { name: "Mac & cheese", minF: 135, maxF: null };
   expect(save({ name: product.name }, { product }).data).toMatchObject(product);
 });
+
+test.each([
+  ["C", { minF: "", maxF: "41" }, "maxF"],
+  ["F", { minF: "60" }, "minF"],
+  ["F", { minF: "", maxF: "135" }, "maxF"],
+])("in °%s, %j is refused because lukewarm food would pass", (unit, typed, field) => {
+  expect(save(typed, { unit }).error.issues).toMatchObject([{ path: [field] }]);
+});
+
+test("dough may be lukewarm between two limits", () => {
+  expect(save({ minF: "75", maxF: "95" }).data).toMatchObject({ minF: 75, maxF: 95 });
+});

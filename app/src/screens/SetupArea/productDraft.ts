@@ -3,6 +3,7 @@ import {
   defaultLimits,
   defaultRuleKind,
   holdingOf,
+  isInRange,
   PLAUSIBLE,
   PRESETS,
   productsOf,
@@ -14,6 +15,7 @@ import {
   type Setup,
 } from "@holdline/core";
 import { z } from "zod";
+import { saying } from "#components/forms/issueText.ts";
 import type { Format } from "#i18n/format.ts";
 import { translatorFor } from "#i18n/index.ts";
 import { typedTemperature, unusedName } from "#screens/Setup/typedValues.ts";
@@ -33,6 +35,14 @@ type ProductDraft = {
 
 type DraftParts = { setup: Setup; area: Area; product?: Product; format: Format };
 
+const LUKEWARM_F = 90;
+
+/** What comes of a limit typed in the wrong unit or the wrong field, such as at most 41 °C. */
+function passesLukewarmFood(limits: Limits): boolean {
+  const isLone = (limits.minF === null) !== (limits.maxF === null);
+  return isLone && isInRange(LUKEWARM_F, limits);
+}
+
 /** What a product's form starts with, and how it is read back. The rule follows the limits. */
 export function productDraft({ setup, area, product, format }: DraftParts): ProductDraft {
   const t = translatorFor(format.locale, "setup");
@@ -40,6 +50,7 @@ export function productDraft({ setup, area, product, format }: DraftParts): Prod
   const stored = product ?? (holding && defaultLimits(PRESETS[setup.preset], holding));
   const min = typedTemperature(stored?.minF ?? null, PLAUSIBLE, format);
   const max = typedTemperature(stored?.maxF ?? null, PLAUSIBLE, format);
+  const lukewarm = t("product.lukewarm", { unit: format.unit });
 
   function rulesFor(limits: Limits, chosenId: string | undefined): Preview {
     const known = limits.minF !== null || limits.maxF !== null;
@@ -64,6 +75,14 @@ export function productDraft({ setup, area, product, format }: DraftParts): Prod
         maxF: max.schema,
         correctiveRuleId: z.string().optional(),
       })
+      .refine(
+        (limits) => limits.minF === null || !passesLukewarmFood(limits),
+        saying(lukewarm, "minF"),
+      )
+      .refine(
+        (limits) => limits.maxF === null || !passesLukewarmFood(limits),
+        saying(lukewarm, "maxF"),
+      )
       .transform((fields) => ({
         ...fields,
         correctiveRuleId: rulesFor(fields, fields.correctiveRuleId).rule?.id,

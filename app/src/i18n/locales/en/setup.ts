@@ -65,6 +65,7 @@ export const setup = {
     holding: "The food should be",
     minF: "Minimum",
     maxF: "Maximum",
+    lukewarm: "Lukewarm food would pass. Check that it’s in °{{unit}}, or give both limits.",
     noLimit: "None",
     rule: "When out of range",
     alsoIn: "Also changes it in {{areas}}",

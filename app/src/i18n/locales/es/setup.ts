@@ -68,6 +68,7 @@ export const setup: typeof en = {
     holding: "El alimento debe estar",
     minF: "Mínimo",
     maxF: "Máximo",
+    lukewarm: "Pasaría comida tibia. Comprueba que está en °{{unit}} o indica los dos límites.",
     noLimit: "Ninguno",
     rule: "Si está fuera de rango",
     alsoIn: "También cambia en {{areas}}",

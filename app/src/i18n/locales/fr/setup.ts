@@ -69,6 +69,8 @@ export const setup: typeof en = {
     holding: "L’aliment doit être",
     minF: "Minimum",
     maxF: "Maximum",
+    lukewarm:
+      "Un aliment tiède serait conforme. Vérifiez l’unité (°{{unit}}) ou donnez les deux limites.",
     noLimit: "Aucun",
     rule: "S’il est hors limites",
     alsoIn: "Le modifie aussi dans {{areas}}",
