@@ -42,6 +42,12 @@ test("a manager approves, accepts held work, voids, and signs off the day", asyn
     /Freezer/,
   ]);
 
+  await press(page, /Chicken.*Rejected/);
+  await expect(page.getByRole("group", { name: "Corrective action" })).toContainText(
+    "Discard not confirmed",
+  );
+  await press(page, "Back");
+
   await press(page, /Fries.*Approved/);
   await press(page, "Void reading");
   const sheet = page.getByRole("dialog");

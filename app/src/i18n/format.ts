@@ -77,6 +77,10 @@ function inOneYear(one: LocalDate, other: LocalDate): boolean {
   return one.slice(0, 4) === other.slice(0, 4);
 }
 
+export function unbroken(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 export function formatDuration(ms: number, locale: Locale): string {
   const t = translatorFor(locale, "common");
   if (ms < MINUTE_MS)

@@ -17,6 +17,7 @@ import {
 import { useApi } from "#hooks/useApi.ts";
 import { useAuth } from "#hooks/useAuth.ts";
 import { usePreferences } from "#hooks/usePreferences.ts";
+import { unbroken } from "#i18n/format.ts";
 
 export function CallBackScreen(): ReactNode {
   const { t } = useTranslation(["support", "account", "common"]);
@@ -42,7 +43,6 @@ export function CallBackScreen(): ReactNode {
   });
 
   if (request.isSuccess) {
-    const unbroken = request.variables.phone.trim().replaceAll(" ", "\u00a0");
     return (
       <Screen
         title={t("callBack.title")}
@@ -50,7 +50,7 @@ export function CallBackScreen(): ReactNode {
       >
         <EmptyCard
           icon="phone-check-outline"
-          title={t("callBack.requested", { phone: unbroken })}
+          title={t("callBack.requested", { phone: unbroken(request.variables.phone.trim()) })}
           text={t(request.data.live ? "callBack.live" : "callBack.away")}
         />
       </Screen>

@@ -20,6 +20,11 @@ export const MARK_TONES = {
 } satisfies Record<string, Tone>;
 export type Mark = keyof typeof MARK_TONES;
 
+/** Food isn't called discarded until someone has said that they threw it away. */
+export function outcomeMarkOf({ awaitsDiscard, outcome }: LoggedReading): Mark | null {
+  return awaitsDiscard ? "awaitsDiscard" : outcome;
+}
+
 /** What is remarkable about a reading. An ordinary one has no mark. */
 export function marksOf(reading: LoggedReading, checkPhoto: boolean = false): Mark[] {
   const marks: (Mark | false | null)[] = [
@@ -27,7 +32,7 @@ export function marksOf(reading: LoggedReading, checkPhoto: boolean = false): Ma
     reading.refusal && "refused",
     !reading.inRange && "outOfRange",
     reading.parentReadingId !== null && "retemp",
-    reading.awaitsDiscard ? "awaitsDiscard" : reading.outcome,
+    outcomeMarkOf(reading),
     reading.source === "manual" && "manual",
     reading.awaitsApproval && "awaitsApproval",
     reading.approval && "approved",

@@ -7,7 +7,6 @@ export const common = {
     clear: "Clear",
     close: "Close",
     done: "Done",
-    edit: "Edit",
     openSettings: "Open Settings",
     remove: "Remove",
     retry: "Try again",

@@ -9,7 +9,6 @@ export const common: typeof en = {
     clear: "Borrar",
     close: "Cerrar",
     done: "Listo",
-    edit: "Editar",
     openSettings: "Abrir Ajustes",
     remove: "Quitar",
     retry: "Reintentar",

@@ -9,7 +9,6 @@ export const common: typeof en = {
     clear: "Effacer",
     close: "Fermer",
     done: "Terminé",
-    edit: "Modifier",
     openSettings: "Ouvrir les réglages",
     remove: "Retirer",
     retry: "Réessayer",

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Card, Section } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useMay } from "#hooks/useAuth.ts";
-import { toneOf } from "#services/reports/marks.ts";
+import { outcomeMarkOf, toneOf } from "#services/reports/marks.ts";
 import { deedsOf, dotted, momentText } from "#services/reports/wording.ts";
 import { ChainLink, type Link } from "./ChainLink.tsx";
 
@@ -46,7 +46,7 @@ export function CorrectiveChain({ reading }: { reading: ReadingDetail }): ReactN
   };
 
   return (
-    <Section title={t("trail.title")} caption={t(`marks.${failed.outcome ?? "voided"}`)}>
+    <Section title={t("trail.title")} caption={t(`marks.${outcomeMarkOf(failed) ?? "voided"}`)}>
       {(failed.outcome === "open" || failed.awaitsDiscard) && (
         <Banner
           tone="danger"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
+import { unbroken } from "#i18n/format.ts";
 
 type ScheduleRowProps = { schedule: Schedule; onPress(): void };
 
@@ -29,7 +30,7 @@ export function ScheduleRow({ schedule, onPress }: ScheduleRowProps): ReactNode 
   return (
     <Row
       icon="clock-outline"
-      title={timesOfDay.map(format.timeOfDay).join(", ")}
+      title={timesOfDay.map(format.timeOfDay).map(unbroken).join(", ")}
       caption={t("schedule.caption", { days, minutes: graceMin })}
       onPress={onPress}
     />
