@@ -1,8 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./e2e/support/chromium.ts";
 
-process.env.ORT_DISABLE_TELEMETRY = "1";
-
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/globalSetup.ts",
