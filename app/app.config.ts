@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist } from "expo/config-plugins.js";
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins.js";
 
 const BUNDLE_ID = "app.holdline.mobile";
 const COLOURS = { green: "#15603F", lightGround: "#FAF6EC", darkGround: "#0D1512" };
@@ -115,8 +115,18 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications claims Apple's push service, which Holdline doesn't use.
-export default withEntitlementsPlist(config, (entitlements) => {
-  delete entitlements.modResults["aps-environment"];
-  return entitlements;
-});
+/** expo-notifications claims Apple's push service, which Holdline doesn't use. */
+const withoutRemotePush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
+/** expo-task-manager claims background fetch as well as the processing that the task runs in. */
+const withoutBackgroundFetch: ConfigPlugin = (base) =>
+  withInfoPlist(base, (info) => {
+    info.modResults.UIBackgroundModes = ["processing"];
+    return info;
+  });
+
+export default withoutRemotePush(withoutBackgroundFetch(config));
