@@ -1,3 +1,3 @@
-export { createSimulatedBluetooth, type SimulatedBluetooth } from "./radio.ts";
+export { createSimulatedBluetooth } from "./radio.ts";
 export { createSimulatedThermometer } from "./thermometer.ts";
 export type { SimulatedThermometer, ThermometerDials } from "./thermometer.ts";

@@ -25,7 +25,6 @@ export type Dials = {
   diskFull: boolean;
   clockErrorMs: number;
   inForeground: boolean;
-  languages: string[];
 };
 
 /** What lies between the phone and the server. */
@@ -72,7 +71,6 @@ export function createNodePhone(options: NodePhoneOptions): NodePhone {
     diskFull: false,
     clockErrorMs: 0,
     inForeground: true,
-    languages: ["en-US"],
   }));
   const now = () => time.now() + dials.getState().clockErrorMs;
   const isDiskFull = () => dials.getState().diskFull;
@@ -112,7 +110,7 @@ export function createNodePhone(options: NodePhoneOptions): NodePhone {
       apiUrl: server.url,
       system: through({
         deviceName: "Node phone",
-        languages: () => dials.getState().languages,
+        languages: () => ["en-US"],
         now,
         after: time.after,
         random,

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readdir, readFile, writeFile } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { ROOT, runExpo } from "./expo.ts";
 
@@ -36,6 +37,10 @@ async function fingerprint(): Promise<string> {
 export async function ensureWebBuild(): Promise<void> {
   const stamp = path.join(WEB_BUILD, `${await fingerprint()}.built`);
   if (existsSync(stamp)) return;
-  await runExpo("dev", ["export", "--platform", "web", "--no-minify", "--output-dir", WEB_BUILD]);
+  await runExpo("dev", [
+    ...["export", "--platform", "web", "--no-minify", "--output-dir", WEB_BUILD],
+    // Metro would leave half the cores idle, and everything is waiting for this.
+    ...["--max-workers", String(availableParallelism())],
+  ]);
   await writeFile(stamp, "");
 }

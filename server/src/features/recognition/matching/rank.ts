@@ -13,7 +13,7 @@ export type Calibration = {
 };
 
 /** Fitted by `npm run bench -- calibration`; docs/recognition.md says on what. */
-export const CALIBRATION: Calibration = {
+const CALIBRATION: Calibration = {
   which: { nameFit: 102.6, share: 14.5, strangeness: -1.6, experience: -7.4 },
   whether: {
     byName: { nameFit: 102.5, share: 0, strangeness: 0, experience: 0, bias: -8.9 },
