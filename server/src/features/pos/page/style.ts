@@ -40,8 +40,9 @@ section.bad { background: #40211f; }
 
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 th { color: #a3b2a8; font-size: 0.75rem; font-weight: 500; text-align: left; }
-th, td { padding: 0.35rem 0.6rem; }
+th, td { padding: 0.35rem 1.2vw; }
 td { border-top: 2px solid #22322b; }
+.name { word-break: break-word; }
 .figure { text-align: right; }
 td.figure { font-size: 1.4rem; }
 mark { padding: 0.1em 0.5em; border-radius: 0.4em; background: #3a3118; color: #f0c060; font-size: 0.75rem; }
