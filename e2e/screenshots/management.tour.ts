@@ -31,6 +31,10 @@ test("setup, team and settings", async ({ server, openPhone }) => {
     area: button("setup:area.add"),
     reorder: button("setup:reorder.action"),
     restaurant: named("Demo Downtown"),
+    zones: [
+      named("Demo Downtown"),
+      page.getByRole("dialog").getByRole("button", { name: /\d:\d\d/ }),
+    ],
     closed: button("setup:closed.title"),
     display: button("setup:display.title"),
     rule: button("setup:rule.titles.reheat"),

@@ -1,4 +1,5 @@
 import { playEventfulDay } from "@holdline/dev/records/eventfulDay.ts";
+import { signInAgain } from "@holdline/dev/server/fixtures.ts";
 import { startTestServer } from "@holdline/dev/server/testServer.ts";
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
@@ -88,6 +89,15 @@ describe("the PDF's page", () => {
   test("keeps a reading whose session is no longer listed", async () => {
     const { content } = await exported("pdf", { report: { ...week, sessions: [] } });
     for (const { tempF } of week.readings) expect(content).toContain(Math.abs(tempF).toFixed(1));
+  });
+
+  test("tells a session inside its grace from a miss", async () => {
+    server.clock.set(week.sessions.find(({ status }) => status === "due").dueAt);
+    const { api } = await signInAgain(day.manager);
+    const report = await api.getWeeklyReport({ query: { restaurantId: day.id } });
+    expect((await exported("pdf", { report })).content).toContain(
+      "2 of 5 sessions on time · 1 still open",
+    );
   });
 
   test("of an empty week says so", async () => {

@@ -92,7 +92,19 @@ export function deedsOf(
   ];
 }
 
-export function onTimeText({ due, onTime }: WeeklyReport, { locale }: Format): string {
+/** A session inside its grace counts as due, so those are named: they aren't misses. */
+export function onTimeText(
+  { due, onTime, sessions, generatedAt }: WeeklyReport,
+  { locale }: Format,
+): string {
   const t = translatorFor(locale, "reports");
-  return due > 0 ? t("onTime", { onTime, count: due }) : t("nothingDue");
+  if (due === 0) return t("nothingDue");
+  const open = sessions.filter(
+    ({ dueAt, status }) =>
+      dueAt !== null && dueAt <= generatedAt && (status === "due" || status === "in_progress"),
+  );
+  return dotted([
+    t("onTime", { onTime, count: due }),
+    open.length > 0 && t("stillOpen", { count: open.length }),
+  ]);
 }

@@ -3,6 +3,8 @@ export const reports = {
   compliance: "Compliance",
   onTime_one: "{{onTime}} of {{count}} session on time",
   onTime_other: "{{onTime}} of {{count}} sessions on time",
+  stillOpen_one: "{{count}} still open",
+  stillOpen_other: "{{count}} still open",
   nothingDue: "No session has come due",
   asOf: "As of {{when}}",
   perDay: "Compliance per day",

@@ -5,6 +5,8 @@ export const reports: typeof en = {
   compliance: "Cumplimiento",
   onTime_one: "{{onTime}} de {{count}} control a tiempo",
   onTime_other: "{{onTime}} de {{count}} controles a tiempo",
+  stillOpen_one: "{{count}} aún abierto",
+  stillOpen_other: "{{count}} aún abiertos",
   nothingDue: "No ha tocado ningún control",
   asOf: "Actualizado: {{when}}",
   perDay: "Cumplimiento por día",

@@ -5,6 +5,8 @@ export const reports: typeof en = {
   compliance: "Conformité",
   onTime_one: "{{onTime}} sur {{count}} contrôle à l’heure",
   onTime_other: "{{onTime}} sur {{count}} contrôles à l’heure",
+  stillOpen_one: "{{count}} encore ouvert",
+  stillOpen_other: "{{count}} encore ouverts",
   nothingDue: "Aucun contrôle n’était dû",
   asOf: "Situation au {{when}}",
   perDay: "Conformité par jour",
