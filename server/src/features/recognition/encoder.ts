@@ -43,7 +43,7 @@ export async function loadEncoder(modelFolder: string, log: Logger): Promise<Enc
   if (!hasModel(modelFolder)) {
     log.warn(
       { modelFolder },
-      "Food recognition is off: there are no weights. Run `npm run model`, then restart.",
+      "Food recognition is off: there are no weights. Run `npm run operator -- fetch-model`, then restart.",
     );
     return null;
   }
@@ -72,7 +72,11 @@ export function startEncoder(modelFolder: string, log: Logger): Encoder {
         });
       },
       // One that can't start is tried again only when there is work, so that it doesn't spin.
-      () => closed || reportEnd("The recognition model did not load; `npm run model` repairs it"),
+      () =>
+        closed ||
+        reportEnd(
+          "The recognition model did not load; `npm run operator -- fetch-model` repairs it",
+        ),
     );
     return started;
   }

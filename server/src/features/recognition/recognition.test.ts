@@ -260,7 +260,7 @@ test("without weights the server starts, says so, refuses to recognize and still
   onTestFinished(() => bare.stop());
   const { id, manager, area, log: logReading } = await openKitchen(bare);
 
-  expect(lines.join()).toContain("npm run model");
+  expect(lines.join()).toContain("fetch-model");
   await expect(
     manager.api.recognize({ file: await photo("pizza"), fields: { areaId: area().id } }),
   ).rejects.toMatchObject({ status: 503, reason: "recognition_unavailable" });
