@@ -1,9 +1,8 @@
 import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { Image } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useAuth } from "#hooks/useAuth.ts";
 import { useIdleLock } from "#hooks/useIdleLock.ts";
+import { usePhotoCacheWipe } from "#hooks/usePhotoCacheWipe.ts";
 import { usePlatform } from "./ServicesProvider.tsx";
 
 // A request is always tried, so that being offline shows as such and not as endless loading.
@@ -12,7 +11,6 @@ const TRY_ONCE = { networkMode: "always", retry: false } as const;
 /** Holds what must not outlive one person's sign-in. Its key is the person's id. */
 export function PersonProvider({ children }: { children: ReactNode }): ReactNode {
   const { network, system } = usePlatform();
-  const signedOut = useAuth().person === null;
   const noteTouch = useIdleLock();
   const [client] = useState(
     () => new QueryClient({ defaultOptions: { queries: TRY_ONCE, mutations: TRY_ONCE } }),
@@ -32,9 +30,7 @@ export function PersonProvider({ children }: { children: ReactNode }): ReactNode
     [network, client],
   );
 
-  useEffect(() => {
-    if (signedOut) void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
-  }, [signedOut]);
+  usePhotoCacheWipe();
 
   return (
     <QueryClientProvider client={client}>

@@ -43,6 +43,11 @@ export function stateOf(secrets: Secrets): AuthState {
   };
 }
 
+/** Those whose log and photos the phone may keep. */
+export function visibleRestaurantIds({ memberships, link }: AuthState): string[] {
+  return [...memberships, ...(link ? [link] : [])].map(({ restaurantId }) => restaurantId);
+}
+
 /** The same sign-in with the server's news, which must not close the restaurant that is open. */
 export function withNews(secrets: Secrets, news: Partial<SignIn>): Secrets["signIn"] {
   const { signIn } = secrets;

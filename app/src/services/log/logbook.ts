@@ -16,7 +16,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Database, Repositories } from "#db/database.ts";
 import type { AreaDay } from "#db/repositories/entries.ts";
 import type { QueueTally } from "#db/schemas/queueItem.ts";
-import type { AuthState } from "../auth/state.ts";
+import { visibleRestaurantIds, type AuthState } from "../auth/state.ts";
 import { bestEffort } from "../oneAtATime.ts";
 
 const SEEN_KEPT_MIN = 14 * 24 * 60;
@@ -96,14 +96,14 @@ export function createLogbook({ db, clock, auth, onTally }: LogbookParts): Logbo
 
   function load(): Promise<void> {
     return mutex.runExclusive(async () => {
-      const { restaurantId, memberships, link } = auth.store.getState();
+      const { restaurantId } = auth.store.getState();
+      const visible = visibleRestaurantIds(auth.store.getState());
       const state = await db.use(async (tables) => {
         onTally(await tables.queue.tally());
         return read(tables, restaurantId);
       });
       if (restaurantId === auth.store.getState().restaurantId) store.setState(state);
 
-      const visible = [...memberships, ...(link ? [link] : [])].map((one) => one.restaurantId);
       // A full disk mustn't keep the app from opening, and the next load wipes again.
       await bestEffort(
         db.transaction(async ({ restaurants, entries }) => {
