@@ -2,6 +2,7 @@ import { MINUTE_MS } from "@holdline/core";
 import { useEffect, useRef } from "react";
 import { usePlatform, useServices } from "#contexts/ServicesProvider.tsx";
 import { createTimer } from "#services/timer.ts";
+import { together } from "#services/watchers.ts";
 import { useAuth } from "./useAuth.ts";
 
 export const IDLE_MS = 3 * MINUTE_MS;
@@ -26,16 +27,13 @@ export function useIdleLock(): () => void {
     noteUse();
     postpone.current = noteUse;
 
-    const watchers = [
+    return together(
       timer.cancel,
       thermometer.onButton(noteUse),
       // Timers stand still while the phone sleeps.
       system.onActiveChange(() => Math.abs(system.now() - usedAt) >= IDLE_MS && lock()),
-    ];
-    return () => {
-      postpone.current = null;
-      watchers.forEach((cancel) => cancel());
-    };
+      () => (postpone.current = null),
+    );
   }, [watching, auth, thermometer, system]);
 
   return () => postpone.current?.();

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Api } from "#api/client.ts";
 import type { Database } from "#db/database.ts";
 import type { Auth } from "../auth/auth.ts";
+import { bestEffort } from "../oneAtATime.ts";
 
 const KEY = "latest alerts";
 
@@ -23,7 +24,7 @@ export function createInbox({ api, db, auth }: { api: Api; db: Database; auth: A
       const ownerId = personId();
       const page = await api.listAlerts({ query: { before }, as: "user" });
       if (!before && ownerId === personId())
-        await db.use(({ values }) => values.set(KEY, { ownerId, alerts: page.alerts }));
+        await bestEffort(db.use(({ values }) => values.set(KEY, { ownerId, alerts: page.alerts })));
       return page;
     },
     async kept() {

@@ -115,8 +115,10 @@ export function createAlerts(parts: AlertParts): Alerts {
   function follow(state: AuthState, before: AuthState): void {
     const deviceId = listeningDevice(state);
     if (deviceId !== listeningDevice(before)) register(deviceId);
+    if (!deviceId || (before.person && !state.person))
+      void bestEffort(notifier.clear(state.link?.restaurantId));
     if (deviceId) refreshShift();
-    else void Promise.allSettled([notifier.clear(), inbox.forget()]);
+    else void bestEffort(inbox.forget());
   }
 
   return {
@@ -140,7 +142,7 @@ export function createAlerts(parts: AlertParts): Alerts {
         auth.store.subscribe(follow),
         collectTimer.cancel,
         plan.watch(),
-        ...taps.watch(),
+        taps.watch(),
       ];
       register(listeningDevice(auth.store.getState()));
       collectTimer.restart(COLLECT_EVERY_MS);

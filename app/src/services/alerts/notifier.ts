@@ -49,8 +49,8 @@ export type Notifier = {
   announce(alerts: Alert[]): Promise<void>;
   /** Schedules a plan and withdraws what isn't in it. `afresh` also sets the unchanged again. */
   carry(plan: Plan | null, options?: { afresh: boolean }): Promise<{ ringsLate: boolean }>;
-  /** Takes the server's alerts off the screen. */
-  clear(): Promise<void>;
+  /** Takes the server's alerts off the screen, but for the reminders of a shared device's kitchen. */
+  clear(kitchenId: string | undefined): Promise<void>;
 };
 
 function noticeIdOf(alert: Alert): string {
@@ -167,10 +167,13 @@ export function createNotifier({ notifications, clock, storage, locale }: Notifi
         return { ringsLate };
       }),
 
-    clear: () =>
+    clear: (kitchenId) =>
       withLedger(async (ledger) => {
-        for (const id of Object.keys(ledger.alerts)) await notifications.withdraw(id);
-        ledger.alerts = {};
+        for (const id of Object.keys(ledger.alerts)) {
+          if (kitchenId && id.startsWith(eventId("due", kitchenId, ""))) continue;
+          await notifications.withdraw(id);
+          delete ledger.alerts[id];
+        }
       }),
   };
 }

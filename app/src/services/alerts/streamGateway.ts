@@ -9,11 +9,13 @@ import { createParser } from "eventsource-parser";
 import type { Network } from "#platform/network.ts";
 import type { PushGateway } from "#platform/push.ts";
 import type { Cancel, System } from "#platform/system.ts";
+import { backoffMs } from "../backoff.ts";
 import { bestEffort } from "../oneAtATime.ts";
+import { createTimer } from "../timer.ts";
+import { together } from "../watchers.ts";
 
 const DEAD_AFTER_MS = 2.5 * HEARTBEAT_MS;
-const FIRST_RETRY_MS = SECOND_MS;
-const LONGEST_RETRY_MS = 30 * SECOND_MS;
+const RETRY = { firstMs: SECOND_MS, longestMs: 30 * SECOND_MS };
 
 export type StreamPlatform = {
   apiUrl: string;
@@ -50,41 +52,33 @@ export function createStreamGateway(
   }
 
   function stayConnected(): Cancel {
+    const reconnect = createTimer(system, connect);
     let attempt = new AbortController();
-    let cancelTimer: Cancel = () => {};
     let failures = 0;
-
-    function connectIn(ms: number): void {
-      cancelTimer();
-      cancelTimer = system.after(ms, connect);
-    }
 
     // Wi-Fi that drops ends no connection. Only the missing heartbeat tells.
     function hearHeartbeat(): void {
       failures = 0;
-      connectIn(DEAD_AFTER_MS);
+      reconnect.restart(DEAD_AFTER_MS);
     }
 
     async function connect(): Promise<void> {
       attempt.abort();
       attempt = new AbortController();
       const { signal } = attempt;
-      connectIn(DEAD_AFTER_MS);
+      reconnect.restart(DEAD_AFTER_MS);
       await bestEffort(read(signal, hearHeartbeat));
       if (signal.aborted) return;
-      const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-      connectIn((ceiling * (1 + system.random())) / 2);
+      reconnect.restart(backoffMs(RETRY, failures++, system.random()));
     }
 
-    const watches = [
+    void connect();
+    return together(
       network.onChange((connected) => connected && connect()),
       system.onActiveChange((inForeground) => inForeground && connect()),
-    ];
-    void connect();
-    return () => {
-      for (const cancel of [...watches, cancelTimer]) cancel();
-      attempt.abort();
-    };
+      reconnect.cancel,
+      () => attempt.abort(),
+    );
   }
 
   return {

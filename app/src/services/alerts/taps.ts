@@ -5,6 +5,7 @@ import type { Cancel } from "#platform/system.ts";
 import type { Auth } from "../auth/auth.ts";
 import { bestEffort } from "../oneAtATime.ts";
 import { createTimer } from "../timer.ts";
+import { together } from "../watchers.ts";
 import { targetSchema, type Target } from "./target.ts";
 
 /** Whoever enters a PIN later than this isn't the one who tapped. */
@@ -15,7 +16,7 @@ export type Taps = {
   store: StoreApi<{ target: Target | null }>;
   open(target: Target): void;
   clear(): void;
-  watch(): Cancel[];
+  watch(): Cancel;
 };
 
 export function createTaps({ system, notifications }: ServicePlatform, auth: Auth): Taps {
@@ -48,10 +49,11 @@ export function createTaps({ system, notifications }: ServicePlatform, auth: Aut
     store,
     open,
     clear,
-    watch: () => [
-      notifications.onTap(({ target }) => target && open(targetSchema.parse(JSON.parse(target)))),
-      auth.store.subscribe(enterRestaurant),
-      expiry.cancel,
-    ],
+    watch: () =>
+      together(
+        notifications.onTap(({ target }) => target && open(targetSchema.parse(JSON.parse(target)))),
+        auth.store.subscribe(enterRestaurant),
+        expiry.cancel,
+      ),
   };
 }

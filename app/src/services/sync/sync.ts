@@ -5,6 +5,7 @@ import type { QueueItem } from "#db/schemas/queueItem.ts";
 import type { ServicePlatform } from "#platform/index.ts";
 import type { Cancel } from "#platform/system.ts";
 import type { Auth } from "../auth/auth.ts";
+import { backoffMs } from "../backoff.ts";
 import { bestEffort, oneAtATime } from "../oneAtATime.ts";
 import { createTimer } from "../timer.ts";
 import { drainQueue } from "./drain.ts";
@@ -12,8 +13,7 @@ import { askAboutHeld } from "./held.ts";
 import { pullChanges, type PullParts } from "./pull.ts";
 import type { SyncStatus } from "./status.ts";
 
-const FIRST_RETRY_MS = 2 * SECOND_MS;
-const LONGEST_RETRY_MS = MINUTE_MS;
+const RETRY = { firstMs: 2 * SECOND_MS, longestMs: MINUTE_MS };
 const REFRESH_EVERY_MS = MINUTE_MS;
 const PRUNE_EVERY_MS = 6 * HOUR_MS;
 
@@ -79,11 +79,9 @@ export function createSync(parts: SyncParts): Sync {
     if (advanced && !stopped) void bestEffort(Promise.all([auth.checkIn(), pull()]));
   });
 
-  /** Jittered, so that a chain's phones don't all come back at once after an outage. */
   function retryLater(error: AppError | null): void {
-    const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
     const askedMs = Number(error?.details?.retryAfterSeconds ?? 0) * SECOND_MS;
-    retryTimer.restart(askedMs + (backoffMs * (1 + system.random())) / 2);
+    retryTimer.restart(askedMs + backoffMs(RETRY, failures++, system.random()));
   }
 
   function drain(): Promise<void> {

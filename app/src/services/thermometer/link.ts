@@ -1,11 +1,11 @@
 import { SECOND_MS, type Clock } from "@holdline/core";
 import type { Cancel, System } from "#platform/system.ts";
+import { createTimer } from "../timer.ts";
 import type { Device } from "./device.ts";
 import { createFreshnessCheck } from "./freshness.ts";
 import { GATT } from "./gatt.ts";
 import { parseBattery, type Parsed, type Sample } from "./packets.ts";
 import { ThermometerError, type Measurement, type ThermometerState } from "./state.ts";
-import { createTimer } from "../timer.ts";
 
 /** Under the five seconds that may lie between a photo and its temperature. */
 const ANSWER_WITHIN_MS = 4 * SECOND_MS;

@@ -1,11 +1,11 @@
 import { SECOND_MS } from "@holdline/core";
 import type { Advertisement, Bluetooth } from "#platform/bluetooth.ts";
 import type { Cancel, System } from "#platform/system.ts";
+import { createTimer } from "../timer.ts";
 import { GATT } from "./gatt.ts";
 import { parseBattery } from "./packets.ts";
 import { PROFILES } from "./profiles.ts";
 import type { NearbyThermometer } from "./state.ts";
-import { createTimer } from "../timer.ts";
 
 /** Advertisements come many times a second, far faster than anyone can read a list. */
 const REFRESH_MS = SECOND_MS;

@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ServicePlatform } from "#platform/index.ts";
 import type { Cancel } from "#platform/system.ts";
+import { createTimer } from "../timer.ts";
 import { openDevice, type Device } from "./device.ts";
 import { openLink, type Link } from "./link.ts";
 import { loadPairing, savePairing, type Pairing } from "./pairing.ts";
@@ -13,7 +14,6 @@ import {
   type Measurement,
   type ThermometerState,
 } from "./state.ts";
-import { createTimer } from "../timer.ts";
 
 const MAX_RETRY_MS = 8 * SECOND_MS;
 /** What a person asked for goes ahead of the battery readings that a scan has lined up. */
