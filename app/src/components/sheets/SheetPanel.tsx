@@ -3,9 +3,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   interpolate,
@@ -20,13 +20,13 @@ import { Banner } from "../feedback/Banner.tsx";
 import { Inline } from "../layout/Stack.tsx";
 import { Captioned } from "../typography/Captioned.tsx";
 import { SheetContext } from "./SheetContext.ts";
+import { useSystemBack } from "./useSystemBack.ts";
 
 export type SheetProps = {
   open: boolean;
   title: string;
   caption?: string;
-  /** Without it, only the sheet's own buttons lead out. */
-  onClose?(): void;
+  onClose(): void;
   /** Leaves the screen behind it undimmed and usable, as over the live camera. */
   undimmed?: boolean;
   /** Keeps the title for screen readers alone. */
@@ -57,23 +57,16 @@ export function SheetPanel({
   }));
 
   function requestClose(): void {
-    if (!unsaved) return onClose?.();
+    if (!unsaved) return onClose();
     setAsking(true);
     scroller.current?.scrollTo({ y: 0 });
   }
-  const onBackButton = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
+  useSystemBack({ open, unsaved }, requestClose);
 
   useEffect(() => {
-    if (!open) {
-      Keyboard.dismiss();
-      sheet.current?.forceClose();
-    } else if (Platform.OS === "android") {
-      const listener = BackHandler.addEventListener("hardwareBackPress", () => onBackButton());
-      return () => listener.remove();
-    }
+    if (open) return;
+    Keyboard.dismiss();
+    sheet.current?.forceClose();
   }, [open]);
 
   return (
@@ -105,11 +98,11 @@ export function SheetPanel({
           backgroundComponent={Backing}
           handleComponent={Grip}
           topInset={insets.top + GUTTER}
-          enablePanDownToClose={onClose !== undefined && !unsaved}
+          enablePanDownToClose={!unsaved}
           enableOverDrag={false}
           overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
-          onClose={() => open && onClose?.()}
+          onClose={() => open && onClose()}
         >
           <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
             <Still frozen={!open}>
@@ -121,12 +114,10 @@ export function SheetPanel({
                 {!headless && (
                   <Inline>
                     <Captioned title={title} caption={caption} variant="title" role="heading" />
-                    {onClose && (
-                      <IconButton icon="close" label={t("actions.close")} onPress={requestClose} />
-                    )}
+                    <IconButton icon="close" label={t("actions.close")} onPress={requestClose} />
                   </Inline>
                 )}
-                {asking && onClose && (
+                {asking && (
                   <Banner
                     tone="amber"
                     title={t("form.unsaved")}
