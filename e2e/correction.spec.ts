@@ -9,7 +9,7 @@ test("acceptance 3: 120 °F opens the corrective workflow and holds the submit b
   openPhone,
 }) => {
   const restaurant = await openRestaurant(server);
-  const phone = await openPhone({ paired: true });
+  const phone = await openPhone({ paired: true, viewport: { width: 360, height: 640 } });
   const { page } = phone;
   const { tap, temp, capture, button, card, text } = crewOn(phone);
   await phone.signIn(restaurant.manager);
@@ -18,6 +18,7 @@ test("acceptance 3: 120 °F opens the corrective workflow and holds the submit b
   await temp("Chicken", 120);
   await expect(page.getByRole("heading", { name: "Corrective action" })).toBeVisible();
   await expect(card).toContainText(/120\.0\s°F.*Out of range/);
+  await expect(page.getByRole("checkbox", { name: "2. Reheat" })).toBeInViewport({ ratio: 1 });
   await tap("Carry on and come back");
   await tap("Finish");
   await expect(text("Resolve or discard 1 item to submit.")).toBeVisible();
@@ -109,7 +110,7 @@ test("a batch that fails again after its reheat can only be discarded", async ({
   await expect(button("Re-temp")).toBeDisabled();
   await tap("Same batch");
 
-  await expect(text("Uncover, stir, try again")).toBeVisible();
+  await expect(text("Stir and try again")).toBeVisible();
   await expect(text("over two hours earlier")).toBeVisible();
   await tap("Re-temp");
   await capture(123);

@@ -84,6 +84,7 @@ test("a session on the hot line", async ({ server, openPhone, clock }) => {
 
   await controls.setThermometer({ powered: true, battery: 80 });
   await phone.setAirplaneMode(false);
+  await shoot("Temping-done");
   await tap("temping:finish");
   await shoot("Summary");
   await tap("temping:summary.submit");

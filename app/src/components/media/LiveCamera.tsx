@@ -29,7 +29,7 @@ type LiveCameraProps = {
   children?: ReactNode;
 };
 
-export function LiveCamera({ height, children, ...viewfinder }: LiveCameraProps): ReactNode {
+export function LiveCamera({ height, children, ...preview }: LiveCameraProps): ReactNode {
   const { t } = useTranslation();
   const { system } = usePlatform();
   const { surface } = useTheme();
@@ -40,11 +40,6 @@ export function LiveCamera({ height, children, ...viewfinder }: LiveCameraProps)
 
   useEffect(() => system.onActiveChange((active) => active && void recheck()), [system, recheck]);
 
-  const frame = [
-    styles.frame,
-    height ? { height } : styles.fill,
-    { backgroundColor: surface.card },
-  ];
   if (permission && !permission.granted) {
     return (
       <EmptyCard
@@ -72,16 +67,18 @@ export function LiveCamera({ height, children, ...viewfinder }: LiveCameraProps)
     );
   }
   return (
-    <View style={frame}>
-      {permission && focused && <Viewfinder {...viewfinder} onFail={() => setFailed(true)} />}
+    <View
+      style={[styles.frame, height ? { height } : styles.fill, { backgroundColor: surface.card }]}
+    >
+      {permission && focused && <Preview {...preview} onFail={() => setFailed(true)} />}
       <View style={styles.overlay}>{children}</View>
     </View>
   );
 }
 
-type ViewfinderProps = Pick<LiveCameraProps, "ref" | "onReadyChange"> & { onFail(): void };
+type PreviewProps = Pick<LiveCameraProps, "ref" | "onReadyChange"> & { onFail(): void };
 
-function Viewfinder({ ref, onReadyChange, onFail }: ViewfinderProps): ReactNode {
+function Preview({ ref, onReadyChange, onFail }: PreviewProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const reportGone = useEffectEvent(() => onReadyChange(false));
   useEffect(() => () => reportGone(), []);

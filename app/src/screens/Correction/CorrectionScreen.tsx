@@ -1,11 +1,12 @@
 import { correctionOf, failuresIn, SECOND_MS } from "@holdline/core";
-import type { StaticScreenProps } from "@react-navigation/native";
+import { usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
 import { EmptyCard, Screen } from "#components/index.ts";
 import { useEntries } from "#hooks/useLog.ts";
 import { useNow } from "#hooks/useNow.ts";
+import type { ScreenProps } from "#routes.ts";
 import { Retemp } from "./components/Retemp.tsx";
 import { StepPhoto } from "./components/StepPhoto.tsx";
 import { Workflow } from "./components/Workflow.tsx";
@@ -13,7 +14,7 @@ import type { CorrectionParams } from "./index.ts";
 
 type Page = { kind: "workflow" } | { kind: "retemp" } | { kind: "photo"; stepIndex: number };
 
-export function CorrectionScreen({ route }: StaticScreenProps<CorrectionParams>): ReactNode {
+export function CorrectionScreen({ route }: ScreenProps<CorrectionParams>): ReactNode {
   return <Pages key={route.params.readingId} {...route.params} />;
 }
 
@@ -22,6 +23,9 @@ function Pages({ readingId }: CorrectionParams): ReactNode {
   const entries = useEntries();
   const now = useNow(SECOND_MS);
   const [page, setPage] = useState<Page>({ kind: "workflow" });
+  const back = () => setPage({ kind: "workflow" });
+  // The system's own way back closes the camera, as the header's does.
+  usePreventRemove(page.kind !== "workflow", back);
 
   const failed = failuresIn(entries).find(({ id }) => id === readingId);
   if (!failed) {
@@ -33,7 +37,6 @@ function Pages({ readingId }: CorrectionParams): ReactNode {
   }
 
   const correction = correctionOf(failed, entries, now);
-  const back = () => setPage({ kind: "workflow" });
   return match(page)
     .with({ kind: "workflow" }, () => (
       <Workflow

@@ -63,7 +63,6 @@ export function HomeScreen(): ReactNode {
       footer={mayCapture && board.areas.length > 0 && <StartButton board={board} now={now} />}
       onRefresh={() => sync.pull().catch(snackbar.error)}
     >
-      <SyncNotice />
       {corrections.map((correction) => (
         <CorrectionRow
           key={correction.reading.id}
@@ -71,6 +70,7 @@ export function HomeScreen(): ReactNode {
           areaName={findArea(setup, correction.reading.areaId)?.name}
         />
       ))}
+      <SyncNotice />
       {board.counts.total > 0 && <Today board={board} />}
       {mayCapture && <ThermometerChip />}
       {setup.closedDates.includes(today) && (

@@ -1,11 +1,11 @@
 import { findArea, loggedReadings, type SessionState } from "@holdline/core";
-import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen, Section } from "#components/index.ts";
 import { useMay } from "#hooks/useAuth.ts";
 import { useSession, useSetup } from "#hooks/useLog.ts";
 import { useNow } from "#hooks/useNow.ts";
+import type { ScreenProps } from "#routes.ts";
 import { CorrectionRow } from "#screens/Correction/index.ts";
 import { SessionGone, useSessionWords } from "#screens/Temping/index.ts";
 import { dotted } from "#services/reports/wording.ts";
@@ -15,7 +15,7 @@ import { Submit } from "./components/Submit.tsx";
 import { Tally } from "./components/Tally.tsx";
 import type { SummaryParams } from "./index.ts";
 
-export function SummaryScreen({ route }: StaticScreenProps<SummaryParams>): ReactNode {
+export function SummaryScreen({ route }: ScreenProps<SummaryParams>): ReactNode {
   const state = useSession(route.params.sessionId);
   return state ? <Summary state={state} /> : <SessionGone />;
 }

@@ -1,18 +1,17 @@
-import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Banner, Button, Inline, LiveCamera, QueryView, Screen } from "#components/index.ts";
 import { useSetup } from "#hooks/useLog.ts";
+import type { ScreenProps } from "#routes.ts";
 import { useShutter } from "#screens/Temping/index.ts";
 import { ExampleList } from "./components/ExampleList.tsx";
 import { FamiliarityCard } from "./components/FamiliarityCard.tsx";
 import { useExamples } from "./hooks/useExamples.ts";
+import type { TeachProductParams } from "./index.ts";
 
 const CAMERA_HEIGHT = 232;
 
-export type TeachProductParams = { productId: string };
-
-export function TeachProductScreen({ route }: StaticScreenProps<TeachProductParams>): ReactNode {
+export function TeachProductScreen({ route }: ScreenProps<TeachProductParams>): ReactNode {
   const { productId } = route.params;
   const { t } = useTranslation("teach");
   const product = useSetup().products.find(({ id }) => id === productId);

@@ -1,2 +1,4 @@
 export { FamiliarityBadge } from "./components/FamiliarityBadge.tsx";
-export { TeachProductScreen, type TeachProductParams } from "./TeachProductScreen.tsx";
+export { TeachProductScreen } from "./TeachProductScreen.tsx";
+
+export type TeachProductParams = { productId: string };

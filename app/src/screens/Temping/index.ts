@@ -7,6 +7,7 @@ export { SessionGone } from "./components/SessionGone.tsx";
 export { ThumbButton } from "./components/ThumbButton.tsx";
 export { Thumbnail } from "./components/Thumbnail.tsx";
 export { Viewfinder } from "./components/Viewfinder.tsx";
+export { useExtraCheck } from "./hooks/useExtraCheck.ts";
 export { useSessionWords } from "./hooks/useSessionWords.ts";
 export { useShutter } from "./hooks/useShutter.ts";
 export { useThermometerButton } from "./hooks/useThermometerButton.ts";

@@ -1,4 +1,4 @@
-import type { Entry, Product, SessionItem } from "@holdline/core";
+import type { Entry, Product, SessionItem, SessionState } from "@holdline/core";
 import type { Recognition, Shot } from "#services/capture/index.ts";
 
 export type Choice = { product: Product; temped: boolean };
@@ -40,4 +40,9 @@ export function manualEntryOf(items: SessionItem[]): Step {
   return only && !another
     ? { kind: "manual", product: only.product }
     : { kind: "manualPick", choices: choicesOf(items) };
+}
+
+/** An extra check has no set list, so only the crew can say that it is over. */
+export function isAllTemped({ session, remaining, progress }: SessionState): boolean {
+  return session.dueAt !== null && remaining.length === 0 && progress.done > 0;
 }

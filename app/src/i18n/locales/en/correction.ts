@@ -25,7 +25,7 @@ export const correction = {
     takePhoto: "Take photo",
   },
   advice: {
-    secondLook: "Misaimed? Uncover, stir, try again",
+    secondLook: "Misaimed? Stir and try again",
     secondLookOrDiscard:
       "Until {{time}}, one re-temp passes at {{limits}}. Otherwise discard it: its last good reading was over two hours earlier.",
     secondLookText: "Until {{time}}, one re-temp passes at {{limits}}.",

@@ -64,7 +64,7 @@ export const temping = {
   },
   result: {
     title: "Result",
-    limit: "Limit: {{limits}}",
+    limit: "Limit",
   },
   manual: {
     which: "Which item did you temp?",

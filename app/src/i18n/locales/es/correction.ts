@@ -27,7 +27,7 @@ export const correction: typeof en = {
     takePhoto: "Tomar foto",
   },
   advice: {
-    secondLook: "¿Mal apuntado? Destapa, remueve y repite",
+    secondLook: "¿Mal apuntado? Remueve y repite",
     secondLookOrDiscard:
       "Una nueva medición vale con {{limits}} (hora límite: {{time}}). Si no, deséchalo: su última lectura correcta fue más de dos horas antes.",
     secondLookText: "Una nueva medición vale con {{limits}} (hora límite: {{time}}).",
@@ -48,7 +48,7 @@ export const correction: typeof en = {
     batchNo: "Lote nuevo",
   },
   retemp: {
-    action: "Volver a medir",
+    action: "Remedir",
     earlier: "Lecturas anteriores",
     list: "Nuevas mediciones",
     target: "Objetivo: {{limits}}",

@@ -66,7 +66,7 @@ export const temping: typeof en = {
   },
   result: {
     title: "Resultado",
-    limit: "Límite: {{limits}}",
+    limit: "Límite",
   },
   manual: {
     which: "¿Qué producto mediste?",

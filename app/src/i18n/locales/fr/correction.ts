@@ -27,7 +27,7 @@ export const correction: typeof en = {
     takePhoto: "Prendre la photo",
   },
   advice: {
-    secondLook: "Mal visé\u00a0? Découvrez, remuez, réessayez",
+    secondLook: "Mal visé\u00a0? Remuez, réessayez",
     secondLookOrDiscard:
       "Jusqu’à {{time}}, une nouvelle mesure suffit à {{limits}}. Sinon, jetez-le\u00a0: sa dernière mesure conforme remonte à plus de deux heures.",
     secondLookText: "Jusqu’à {{time}}, une nouvelle mesure suffit à {{limits}}.",

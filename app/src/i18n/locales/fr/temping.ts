@@ -66,7 +66,7 @@ export const temping: typeof en = {
   },
   result: {
     title: "Résultat",
-    limit: "Limite\u00a0: {{limits}}",
+    limit: "Limite",
   },
   manual: {
     which: "Quel produit avez-vous mesuré\u00a0?",

@@ -2,16 +2,16 @@ import type { Alert, AlertKind, Instant } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Row, Text } from "#components/index.ts";
-import type { IconName } from "#constants/icons.ts";
-import type { Tone } from "#constants/theme.ts";
+import type { Emblem } from "#constants/icons.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth } from "#hooks/useAuth.ts";
 import { standingOf } from "#services/alerts/standing.ts";
 import { targetOfAlert } from "#services/alerts/target.ts";
 import { wordAlert } from "#services/alerts/wording.ts";
+import { dotted } from "#services/reports/wording.ts";
 
-const EMBLEMS: Record<AlertKind | "settled" | "stale", { icon: IconName; tone: Tone }> = {
+const EMBLEMS: Record<AlertKind | "settled" | "stale", Emblem> = {
   reminder: { icon: "clock-outline", tone: "amber" },
   missed: { icon: "clock-alert-outline", tone: "danger" },
   discard: { icon: "trash-can-outline", tone: "danger" },
@@ -31,7 +31,7 @@ export function AlertRow({ alert, isNew, now }: AlertRowProps): ReactNode {
   const { memberships } = useAuth();
   const standing = standingOf(alert, now);
   const { title, lines } = wordAlert(alert, format.locale);
-  const place = "restaurantName" in alert && memberships.length > 1 ? [alert.restaurantName] : [];
+  const place = "restaurantName" in alert && memberships.length > 1 && alert.restaurantName;
 
   return (
     <Row
@@ -42,7 +42,7 @@ export function AlertRow({ alert, isNew, now }: AlertRowProps): ReactNode {
     >
       {isNew && standing === "open" && <Badge label={t("unread")} tone="primary" />}
       <Text variant="caption" tone="muted">
-        {[...place, format.ago(alert.at, now)].join(" · ")}
+        {dotted([place, format.ago(alert.at, now)])}
       </Text>
     </Row>
   );

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { match, P } from "ts-pattern";
 import { useStore } from "zustand";
-import { Button, Card, IconTile, Inline, Stack, Text, useSnackbar } from "#components/index.ts";
+import { Button, Card, IconTile, Inline, useSnackbar } from "#components/index.ts";
+import { Captioned } from "#components/typography/Captioned.tsx";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useAuth, useMay } from "#hooks/useAuth.ts";
@@ -33,6 +34,7 @@ export function DutyCard(): ReactNode {
   });
 
   const [title, text] = match({ shared: link !== null, role, until })
+    .returnType<[string, string]>()
     .with({ shared: true }, () => [t("shift.shared"), t("shift.sharedText")])
     .with({ role: "franchisee" }, () => [t("shift.franchisee"), t("shift.franchiseeText")])
     .with({ until: P.string.select() }, (end) => [
@@ -49,12 +51,7 @@ export function DutyCard(): ReactNode {
           icon={resting ? "bell-sleep-outline" : "bell-ring-outline"}
           tone={resting ? "muted" : "primary"}
         />
-        <Stack gap={2} grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="note" tone="muted">
-            {text}
-          </Text>
-        </Stack>
+        <Captioned title={title} caption={text} />
       </Inline>
       <Inline align="stretch">
         {worksShifts && (

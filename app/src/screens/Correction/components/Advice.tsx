@@ -11,10 +11,11 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 export function Advice({ correction }: { correction: Correction }): ReactNode {
   const { t } = useTranslation(["correction", "temping"]);
   const format = useFormat();
-  const { reading, retemps, discard, deadline, secondLookUntil } = correction;
-  const closer = discard ?? retemps.at(-1);
-  const by =
-    closer && t("temping:summary.by", { name: closer.authorName, time: format.time(closer.at) });
+  const { reading, resolvedBy, discard, deadline, secondLookUntil } = correction;
+  const closer = discard ?? resolvedBy;
+  const by = closer
+    ? t("temping:summary.by", { name: closer.authorName, time: format.time(closer.at) })
+    : undefined;
 
   return match(correction)
     .with({ awaitsDiscard: true }, () => (

@@ -1,23 +1,22 @@
-import type { Correction, Entry } from "@holdline/core";
+import type { Correction } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Row, Section, VerdictBadge } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { Thumbnail } from "#screens/Temping/index.ts";
 
-type AttemptsProps = { correction: Correction; readings: Entry<"reading">[] };
-
 /** Readings that didn't save the food, each with why not. */
-export function Attempts({
-  correction: { outcome, deadline },
-  readings,
-}: AttemptsProps): ReactNode {
+export function Attempts({ correction }: { correction: Correction }): ReactNode {
   const { t } = useTranslation("correction");
   const format = useFormat();
+  const { reading, retemps, resolvedBy, deadline } = correction;
+  const readings = resolvedBy
+    ? [reading, ...retemps.slice(0, retemps.indexOf(resolvedBy))]
+    : retemps;
   if (readings.length === 0) return null;
 
   return (
-    <Section title={t(outcome === "resolved" ? "retemp.earlier" : "retemp.list")}>
+    <Section title={t(resolvedBy ? "retemp.earlier" : "retemp.list")}>
       {readings.map(({ id, at, tempF, limits, inRange, photoKey, authorName }) => (
         <Row
           key={id}

@@ -2,7 +2,8 @@ import type { Correction } from "@holdline/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CheckRow, IconButton, Section, Stack, useSnackbar } from "#components/index.ts";
+import { View } from "react-native";
+import { CheckRow, IconButton, Stack, Text, useSnackbar } from "#components/index.ts";
 import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { Thumbnail } from "#screens/Temping/index.ts";
@@ -25,13 +26,16 @@ export function Steps(props: StepsProps): ReactNode {
       })
     : t("noLastGood");
   return (
-    <Section title={t("stepsTitle")} caption={caption}>
+    <View role="group" aria-label={t("stepsTitle")}>
       <Stack gap={8}>
         {texts.map((text, stepIndex) => (
           <Step key={stepIndex} text={text} stepIndex={stepIndex} {...props} />
         ))}
+        <Text variant="note" tone="muted" align="center">
+          {caption}
+        </Text>
       </Stack>
-    </Section>
+    </View>
   );
 }
 

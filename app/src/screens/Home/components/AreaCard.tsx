@@ -3,14 +3,16 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button, Card, IconButton, IconTile, Inline, Stack, Text } from "#components/index.ts";
+import { Button, Card, IconButton, IconTile, Inline } from "#components/index.ts";
+import { Captioned } from "#components/typography/Captioned.tsx";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useMay } from "#hooks/useAuth.ts";
 import { useSetup } from "#hooks/useLog.ts";
+import { useExtraCheck } from "#screens/Temping/index.ts";
 import { dotted } from "#services/reports/wording.ts";
 import type { AreaDay } from "../board.ts";
-import { useExtraCheck } from "../hooks/useOpenSession.ts";
-import { SessionRow, SessionTiles } from "./Sessions.tsx";
+import { SessionRow } from "./SessionRow.tsx";
+import { SessionTiles } from "./SessionTiles.tsx";
 
 export function AreaCard({ day, now }: { day: AreaDay; now: Instant }): ReactNode {
   const { t } = useTranslation(["home", "temping"]);
@@ -32,14 +34,11 @@ export function AreaCard({ day, now }: { day: AreaDay; now: Instant }): ReactNod
       <Card padding={12} gap={8}>
         <Inline gap={12}>
           <IconTile {...AREA_EMBLEMS[area.type]} size={48} />
-          <Stack gap={0} grow>
-            <Text variant="strong" role="heading">
-              {area.name}
-            </Text>
-            <Text variant="note" tone="muted">
-              {count === 0 ? t("area.noProducts") : dotted(caption)}
-            </Text>
-          </Stack>
+          <Captioned
+            title={area.name}
+            caption={count === 0 ? t("area.noProducts") : dotted(caption)}
+            role="heading"
+          />
           {mayCapture && area.active && count > 0 && offersExtra && (
             <IconButton
               icon="thermometer-plus"

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Button, Row, Sheet, Text } from "#components/index.ts";
 import { AREA_EMBLEMS } from "#constants/icons.ts";
 import { useSetup } from "#hooks/useLog.ts";
-import { useSessionWords } from "#screens/Temping/index.ts";
+import { useExtraCheck, useSessionWords } from "#screens/Temping/index.ts";
 import { dotted } from "#services/reports/wording.ts";
 import type { Board } from "../board.ts";
-import { useExtraCheck, useOpenSession } from "../hooks/useOpenSession.ts";
+import { useOpenSession } from "../hooks/useOpenSession.ts";
 
 /** Opens the most urgent session. With none to open, it offers an extra check. */
 export function StartButton({ board, now }: { board: Board; now: Instant }): ReactNode {

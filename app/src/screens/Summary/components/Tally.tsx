@@ -1,12 +1,12 @@
-import type { SessionState } from "@holdline/core";
+import { standingReadings, type SessionState } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Figure, HeroCard } from "#components/index.ts";
 
 export function Tally({ state }: { state: SessionState }): ReactNode {
   const { t } = useTranslation(["temping", "common", "logs"]);
-  const { items, progress, remaining, corrections } = state;
-  const readings = items.flatMap((item) => item.readings);
+  const { entries, progress, remaining, corrections } = state;
+  const readings = standingReadings(entries).filter(({ correctsId }) => correctsId === null);
   const passed = readings.filter(({ inRange }) => inRange).length;
   const manual = readings.filter(({ source }) => source === "manual").length;
   // The ring shows no tick while a correction still holds the submit back.

@@ -7,9 +7,9 @@ import {
   IconTile,
   Inline,
   ProgressBar,
-  Stack,
   Text,
 } from "#components/index.ts";
+import { Captioned } from "#components/typography/Captioned.tsx";
 import { useSyncStatus } from "#hooks/useSyncStatus.ts";
 import { useWaitingWords } from "../hooks/useWaitingWords.ts";
 
@@ -32,12 +32,7 @@ export function QueueSummary(): ReactNode {
       <Card>
         <Inline gap={12}>
           <IconTile icon={icon} tone="amber" size={56} />
-          <Stack gap={2} grow>
-            <Text variant="title">{title}</Text>
-            <Text variant="note" tone="muted">
-              {text}
-            </Text>
-          </Stack>
+          <Captioned title={title} caption={text} variant="title" />
         </Inline>
         <ProgressBar value={sent / total} label={progress} />
         <Text variant="note" tone="muted" tabular>

@@ -1,7 +1,8 @@
 import { WELL_KNOWN_EXAMPLES, type ProductKnowledge } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Icon, Inline, ProgressRing, Stack, Text } from "#components/index.ts";
+import { Card, Icon, Inline, ProgressRing, Text } from "#components/index.ts";
+import { Captioned } from "#components/typography/Captioned.tsx";
 
 export function FamiliarityCard({ familiarity, exampleCount }: ProductKnowledge): ReactNode {
   const { t } = useTranslation("teach");
@@ -9,12 +10,11 @@ export function FamiliarityCard({ familiarity, exampleCount }: ProductKnowledge)
   return (
     <Card>
       <Inline gap={16}>
-        <Stack gap={2} grow>
-          <Text variant="title">{t(`familiarity.${familiarity}`)}</Text>
-          <Text variant="note" tone="muted">
-            {t(`advice.${familiarity}`)}
-          </Text>
-        </Stack>
+        <Captioned
+          title={t(`familiarity.${familiarity}`)}
+          caption={t(`advice.${familiarity}`)}
+          variant="title"
+        />
         <ProgressRing
           value={Math.min(1, exampleCount / WELL_KNOWN_EXAMPLES)}
           label={t("progress")}

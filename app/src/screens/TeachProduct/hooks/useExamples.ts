@@ -5,7 +5,7 @@ import type { Picture } from "#platform/photos.ts";
 
 const LEARNING_POLL_MS = 700;
 
-export type KnownProduct = ResponseOf<Endpoints["listExamples"]>;
+type KnownProduct = ResponseOf<Endpoints["listExamples"]>;
 
 type Examples = {
   query: UseQueryResult<KnownProduct>;

@@ -9,7 +9,7 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import type { ThermometerState } from "#services/thermometer/index.ts";
 import type { Shutter } from "../hooks/useShutter.ts";
-import { ThumbButton } from "./ThumbButton.tsx";
+import { ThumbButton, type ThumbAction } from "./ThumbButton.tsx";
 
 type Trouble = "unpaired" | "bluetooth" | "connecting" | "faulty" | "disconnected";
 
@@ -27,7 +27,8 @@ function troubleOf(thermometer: ThermometerState): Trouble | null {
 type CaptureControlProps = {
   shutter: Shutter;
   next?: Product;
-  beside?: Action;
+  /** Finish goes beside Capture, and takes its place under the thumb when it `leads`. */
+  finish?: { leads: boolean; onPress(): void };
   onManual(): void;
 };
 
@@ -35,29 +36,38 @@ type CaptureControlProps = {
 export function CaptureControl({
   shutter,
   next,
-  beside,
+  finish,
   onManual,
 }: CaptureControlProps): ReactNode {
   const { t } = useTranslation("temping");
   const trouble = useThermometer(troubleOf);
+  const temp: ThumbAction = trouble
+    ? { label: t("manualEntry"), icon: "pencil", onPress: onManual }
+    : {
+        label: t("capture"),
+        icon: "camera-iris",
+        busy: shutter.busy,
+        disabled: !shutter.ready,
+        onPress: shutter.press,
+      };
+  const end: ThumbAction | undefined = finish && {
+    label: t("finish"),
+    icon: "flag-checkered",
+    onPress: finish.onPress,
+  };
+  const [main, beside] = end && finish?.leads ? [end, temp] : [temp, end];
+
   return (
     <>
-      {trouble && <TroubleBanner trouble={trouble} />}
+      {trouble && main === temp && <TroubleBanner trouble={trouble} />}
       <Inline align="stretch">
-        {beside && <Button {...beside} variant="tinted" />}
+        {beside && <Button key={beside.label} {...beside} icon={undefined} variant="tinted" />}
         <Stack grow>
-          {trouble ? (
-            <ThumbButton label={t("manualEntry")} icon="pencil" onPress={onManual} />
-          ) : (
-            <ThumbButton
-              label={t("capture")}
-              caption={next && t("aim.nextIs", { product: next.name })}
-              icon="camera-iris"
-              busy={shutter.busy}
-              disabled={!shutter.ready}
-              onPress={shutter.press}
-            />
-          )}
+          <ThumbButton
+            key={main.label}
+            {...main}
+            caption={next && t("aim.nextIs", { product: next.name })}
+          />
         </Stack>
       </Inline>
     </>

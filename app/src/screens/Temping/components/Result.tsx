@@ -2,6 +2,7 @@ import type { Entry, SessionState } from "@holdline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Inline, Stack } from "#components/index.ts";
+import { isAllTemped } from "../steps.ts";
 import { ResultCard } from "./ResultCard.tsx";
 import { ThumbButton } from "./ThumbButton.tsx";
 
@@ -16,7 +17,7 @@ type ResultProps = {
 
 export function Result({ reading, state, onNext, onFinish, children }: ResultProps): ReactNode {
   const { t } = useTranslation("temping");
-  const wasLast = state.session.dueAt !== null && state.remaining.length === 0;
+  const wasLast = isAllTemped(state);
   return (
     <>
       <ResultCard reading={reading} />

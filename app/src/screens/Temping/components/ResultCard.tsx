@@ -17,7 +17,7 @@ export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNod
 
   return (
     <View role="status" aria-label={t("result.title")} aria-live="polite">
-      <Card tone={tone} gap={8}>
+      <Card tone={tone} gap={2} padding={12}>
         <Inline gap={12}>
           <Stack gap={0} grow>
             <Text variant="strong">{productName}</Text>
@@ -27,7 +27,10 @@ export function ResultCard({ reading }: { reading: Entry<"reading"> }): ReactNod
         </Inline>
         <Inline justify="between" wrap>
           <VerdictBadge inRange={inRange} large />
-          <Text variant="note">{t("result.limit", { limits: format.limits(limits) })}</Text>
+          <Stack gap={0} align="end">
+            <Text variant="caption">{t("result.limit")}</Text>
+            <Text variant="label">{format.limits(limits)}</Text>
+          </Stack>
         </Inline>
         {source === "manual" && (
           <Inline gap={4} wrap>

@@ -9,7 +9,7 @@ import { useNow } from "#hooks/useNow.ts";
 import { useSessionWords } from "../hooks/useSessionWords.ts";
 import { useSteps } from "../hooks/useSteps.ts";
 import { useThumbnailKeys } from "../hooks/useThumbnailKeys.ts";
-import { AIM, manualEntryOf } from "../steps.ts";
+import { AIM, isAllTemped, manualEntryOf } from "../steps.ts";
 import { CaptureControl } from "./CaptureControl.tsx";
 import { LiveReading } from "./LiveReading.tsx";
 import { ManualSheet } from "./ManualSheet.tsx";
@@ -68,7 +68,7 @@ export function RunningSession({ state, areaName }: RunningSessionProps): ReactN
         ) : (
           <CaptureControl
             shutter={shutter}
-            beside={{ label: t("finish"), onPress: finish }}
+            finish={{ leads: isAllTemped(state), onPress: finish }}
             onManual={enterByHand}
           />
         )

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import { pressable } from "#components/buttons/pressable.ts";
 import { Icon, Text, type Action } from "#components/index.ts";
 import type { IconName } from "#constants/icons.ts";
-import { GUTTER, RADIUS } from "#constants/theme.ts";
+import { RADIUS } from "#constants/theme.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 
 export const THUMB_HEIGHT = 72;
@@ -11,8 +11,9 @@ const DOUBLE_TAP_MS = 300;
 /** Longer ones are set smaller and wrap, since products often differ only in their last word. */
 const SHORT_LABEL = 18;
 
-type ThumbButtonProps = Action & {
-  icon: IconName;
+export type ThumbAction = Action & { icon: IconName };
+
+type ThumbButtonProps = ThumbAction & {
   caption?: string;
   /** For screen readers, where the label alone doesn't say what it does. */
   name?: string;
@@ -74,9 +75,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 12,
+    gap: 8,
     minHeight: THUMB_HEIGHT,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: 8,
     borderRadius: RADIUS.lg,
   },
   settling: { pointerEvents: "none" },

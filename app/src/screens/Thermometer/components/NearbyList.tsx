@@ -28,6 +28,7 @@ export function NearbyList(): ReactNode {
   const { thermometer } = useServices();
   const nearby = useThermometer((state) => state.nearby);
   const hasOne = useThermometer(({ paired }) => paired !== null);
+  const missing = useThermometer(({ status, faulty }) => status !== "connected" && !faulty);
   const pair = useMutation({
     mutationFn: thermometer.pair,
     onSuccess: () => ui.haptic("success"),
@@ -60,7 +61,7 @@ export function NearbyList(): ReactNode {
           {t("nearby.searching")}
         </Text>
       </Inline>
-      {nearby.length === 0 && !hasOne && (
+      {nearby.length === 0 && missing && (
         <Banner tone="muted" title={t("nearby.missing")} text={t("nearby.help")} />
       )}
     </Section>

@@ -10,8 +10,8 @@ import {
   IconTile,
   Inline,
   Stack,
-  Text,
 } from "#components/index.ts";
+import { Captioned } from "#components/typography/Captioned.tsx";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import { isBatteryLow } from "#services/thermometer/index.ts";
@@ -35,22 +35,21 @@ export function PairedCard(): ReactNode {
         <Card gap={16}>
           <Inline gap={12}>
             <IconTile icon="thermometer-bluetooth" tone={EMBLEMS[status].tone} />
-            <Stack gap={2} grow>
-              <Text variant="strong">{paired.name ?? t("title")}</Text>
-              <Text variant="note" tone="muted">
-                {t("serial", { serial: paired.serial })}
-              </Text>
-            </Stack>
+            <Captioned
+              title={paired.name ?? t("title")}
+              caption={t("serial", { serial: paired.serial })}
+            >
+              <Inline gap={4} wrap>
+                <Badge label={t(`status.${status}`)} {...EMBLEMS[status]} />
+                {status === "connected" && <BatteryBadge battery={battery} />}
+              </Inline>
+            </Captioned>
           </Inline>
           {status === "connected" && (
             <Stack align="center">
               <Degrees tempF={liveF} tone={liveF === null ? "muted" : "text"} />
             </Stack>
           )}
-          <Inline justify="center" wrap>
-            <Badge label={t(`status.${status}`)} {...EMBLEMS[status]} />
-            {status === "connected" && <BatteryBadge battery={battery} />}
-          </Inline>
           <Inline align="stretch">
             {status !== "connected" && (
               <Button

@@ -1,0 +1,57 @@
+import { isUnresolved, type Correction } from "@holdline/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ConfirmSheet, Inline } from "#components/index.ts";
+import { useServices } from "#contexts/ServicesProvider.tsx";
+
+type OutcomesProps = { correction: Correction; onRetemp(): void };
+
+/** The two ways to close a correction, the advised one filled; then the way on. */
+export function Outcomes({ correction, onRetemp }: OutcomesProps): ReactNode {
+  const { t } = useTranslation("correction");
+  const { log } = useServices();
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const { reading, nextAttempt, asksAboutBatch, discardAdvised } = correction;
+  const discardLeads = !nextAttempt || (discardAdvised && nextAttempt.kind !== "second_look");
+
+  return (
+    <>
+      {isUnresolved(correction) ? (
+        <Inline align="stretch">
+          <Button
+            label={t("discard.action")}
+            icon="delete-outline"
+            tone="danger"
+            variant={discardLeads ? "filled" : "tinted"}
+            grow
+            onPress={() => setAsking(true)}
+          />
+          {nextAttempt && (
+            <Button
+              label={t("retemp.action")}
+              icon="thermometer"
+              variant={discardLeads ? "tinted" : "filled"}
+              disabled={asksAboutBatch}
+              grow
+              onPress={onRetemp}
+            />
+          )}
+        </Inline>
+      ) : (
+        <Button label={t("continue")} onPress={navigation.goBack} />
+      )}
+      <ConfirmSheet
+        open={asking}
+        title={t("discard.title", { product: reading.productName })}
+        text={t(reading.rule.kind === "refuse" ? "discard.refusedText" : "discard.text")}
+        confirmLabel={t("discard.confirm")}
+        onConfirm={() =>
+          log.record({ kind: "discard", sessionId: reading.sessionId, readingId: reading.id })
+        }
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
