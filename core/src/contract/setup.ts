@@ -88,8 +88,10 @@ export const setupEndpoints = {
   createRestaurant: {
     method: "post",
     path: "/restaurants",
-    summary: "Create an empty restaurant and join it",
+    summary:
+      "Create an empty restaurant and join it; with a requestId, a retry makes no second one",
     body: z.object({
+      requestId: idSchema.optional(),
       name: nameSchema,
       timezone: timezoneSchema,
       unit: unitSchema,

@@ -11,6 +11,7 @@ import {
   useSchemaForm,
   type IconButtonProps,
 } from "#components/index.ts";
+import { usePlatform } from "#contexts/ServicesProvider.tsx";
 import { useAuth } from "#hooks/useAuth.ts";
 import { SignOut } from "#screens/Settings/index.ts";
 import { TimezoneField } from "#screens/Setup/index.ts";
@@ -24,6 +25,7 @@ export function NewRestaurantScreen(): ReactNode {
   const navigation = useNavigation();
   const isFirst = useAuth().memberships.length === 0;
   const [basics, setBasics] = useState<RestaurantBasics | null>(null);
+  const [requestId] = useState(usePlatform().system.randomId);
   const roles = useRoleOptions(schema.shape.role.unwrap().options);
   const form = useSchemaForm({
     schema,
@@ -76,7 +78,7 @@ export function NewRestaurantScreen(): ReactNode {
             caption={t("create.limitsHint")}
             onClose={() => setBasics(null)}
           >
-            {basics && <PresetForm basics={basics} />}
+            {basics && <PresetForm basics={{ ...basics, requestId }} />}
           </Sheet>
           <LeaveQuestion form={form} />
         </Screen>

@@ -1,4 +1,5 @@
-import { addMember, openKitchen, openRestaurant } from "@holdline/dev/server/fixtures.ts";
+import { randomUUID } from "node:crypto";
+import { addMember, openKitchen, openRestaurant, signUp } from "@holdline/dev/server/fixtures.ts";
 import { startTestServer } from "@holdline/dev/server/testServer.ts";
 import { expect, test } from "vitest";
 
@@ -10,6 +11,22 @@ test("a new restaurant has only its corrective rules", async () => {
   expect(setup).toMatchObject({ version: 1, areas: [], products: [], closedDates: [] });
   expect(setup.rules.map(({ kind }) => kind)).toEqual(["reheat", "chill", "refuse", "discard"]);
   expect(await sessions()).toEqual([]);
+});
+
+test("a retry makes no second restaurant, and tells nothing to a founder who has left", async () => {
+  const [founder, other] = [await signUp(server), await signUp(server)];
+  const body = { requestId: randomUUID(), name: "Test Kitchen", timezone: "UTC", unit: "F" };
+  const create = ({ api }) => api.createRestaurant({ body });
+
+  const [first, again] = await Promise.all([create(founder), create(founder)]);
+  expect(again).toEqual(first);
+  expect((await founder.api.listRestaurants()).restaurants).toMatchObject([{ id: first.id }]);
+  expect((await create(other)).id).not.toBe(first.id);
+
+  const { code } = await founder.api.createInvite({ params: first, body: { role: "manager" } });
+  await other.api.acceptInvite({ body: { code } });
+  await other.api.removeMember({ params: { id: first.id, userId: founder.id } });
+  await expect(create(founder)).rejects.toMatchObject({ status: 404 });
 });
 
 test("an unknown time zone is refused by name", async () => {

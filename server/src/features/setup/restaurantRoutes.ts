@@ -1,7 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { endpoints } from "@holdline/core";
+import { v5 as uuidFromName } from "uuid";
 import { currentSetup } from "#db/setupSnapshots.ts";
 import { beginMembership } from "#features/team/memberships.ts";
 import { authorize, requirePassword } from "#http/access.ts";
+import { ApiError } from "#http/ApiError.ts";
 import type { Base } from "#http/base.ts";
 import { lockForChange } from "#http/changeRestaurant.ts";
 import { createRoutes, serve, type Routes } from "#http/routes.ts";
@@ -27,12 +30,18 @@ export function restaurantRoutes(parts: Base): Routes {
 
   serve(routes, endpoints.createRestaurant, async ({ caller, body }) => {
     requirePassword(caller);
-    return db.transaction(async (tx) => {
-      const { id, posDisplayCode } = await insertRestaurant(tx, body);
+    const { requestId = randomUUID(), name, timezone, unit, preset, role } = body;
+    const id = uuidFromName([requestId, name, timezone, unit, preset, role].join(), caller.userId);
+    await db.transaction(async (tx) => {
+      if (!(await insertRestaurant(tx, id, body))) return;
       const now = await lockForChange(parts, tx, id);
-      await beginMembership(tx, { restaurantId: id, userId: caller.userId, role: body.role }, now);
-      return { id, posDisplayCode, setup: await storeVersion(tx, id, null, now) };
+      await beginMembership(tx, { restaurantId: id, userId: caller.userId, role }, now);
+      await storeVersion(tx, id, null, now);
     });
+    // A retry can come after its sender has lost that role.
+    const access = await authorize(db, caller, "readLogs", "restaurant", id);
+    if (access.role !== role) throw new ApiError("forbidden");
+    return { id, ...(await displayCodeOf(db, id)), setup: await currentSetup(db, id) };
   });
 
   serve(routes, endpoints.getSetup, async ({ caller, params }) => {

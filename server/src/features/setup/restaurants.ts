@@ -16,24 +16,27 @@ import { randomCode } from "#http/codes.ts";
 type Details = Pick<SetupContent, "name" | "timezone" | "unit">;
 type DisplayCode = { posDisplayCode: string };
 
+/** False if it was there already. */
 export async function insertRestaurant(
   sql: Sql,
+  id: string,
   { name, timezone, unit, preset }: Details & Pick<SetupContent, "preset">,
-): Promise<DisplayCode & { id: string }> {
-  const restaurant = await sql.one<DisplayCode & { id: string }>(
-    `insert into restaurants (name, timezone, unit, preset, pos_display_code)
-     values ($1, $2, $3, $4, $5) returning id, pos_display_code`,
-    [name, timezone, unit, preset, randomCode()],
+): Promise<boolean> {
+  const inserted = await sql.run(
+    `insert into restaurants (id, name, timezone, unit, preset, pos_display_code)
+     values ($1, $2, $3, $4, $5, $6) on conflict (id) do nothing`,
+    [id, name, timezone, unit, preset, randomCode()],
   );
+  if (!inserted) return false;
   const rules = readyRules(PRESETS[preset]).map((rule, position) => ({ ...rule, position }));
   await sql.run(
     `insert into corrective_rules
        (restaurant_id, kind, steps, allow_reheat, reheat_to_f, re_temp_within_min, position)
      select $1, * from jsonb_to_recordset($2) as given (kind text, steps text[],
        "allowReheat" boolean, "reheatToF" numeric, "reTempWithinMin" integer, position integer)`,
-    [restaurant.id, JSON.stringify(rules)],
+    [id, JSON.stringify(rules)],
   );
-  return restaurant;
+  return true;
 }
 
 export async function updateDetails(

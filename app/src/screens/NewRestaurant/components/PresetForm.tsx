@@ -1,6 +1,5 @@
 import { endpoints, presetIdSchema, PRESETS, type PresetId, type Unit } from "@holdline/core";
 import { useStore } from "@tanstack/react-form";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
@@ -25,7 +24,6 @@ export function PresetForm({ basics }: { basics: RestaurantBasics }): ReactNode 
   const api = useApi();
   const open = useOpenRestaurant();
   const country = countryOf(basics.timezone) ?? "US";
-  const create = useMutation({ mutationFn: (body: Restaurant) => api.createRestaurant({ body }) });
   const form = useSchemaForm({
     schema: endpoints.createRestaurant.body,
     defaultValues: {
@@ -33,9 +31,8 @@ export function PresetForm({ basics }: { basics: RestaurantBasics }): ReactNode 
       preset: PRESET_BY_COUNTRY[country] ?? "us",
       unit: usualUnit(country),
     },
-    async onSubmit(restaurant) {
-      // If the connection dropped after it was made, trying again must not make a second one.
-      const { id } = create.data ?? (await create.mutateAsync(restaurant));
+    async onSubmit(body) {
+      const { id } = await api.createRestaurant({ body });
       await open(id);
     },
   });
