@@ -30,12 +30,8 @@ export function createLogPhotos(
   db: Database,
   credentials: Credentials,
 ): LogPhotos {
+  // Shrinking decodes the full picture. Side by side, the copy that crew wait for would take longer.
   const decoder = new Mutex();
-
-  /** Each decodes the full picture. Side by side, the one that crew wait for would take twice as long. */
-  function shrink(picture: Picture, size: JpegSize): Promise<Picture> {
-    return decoder.runExclusive(() => photos.shrink(picture, size));
-  }
 
   async function removeUncited(keys: string[]): Promise<void> {
     const cited = new Set(await db.use(({ queue }) => queue.photoKeys()));
@@ -43,9 +39,14 @@ export function createLogPhotos(
   }
 
   return {
-    forRecognition: async (picture) => photos.asUpload(await shrink(picture, RECOGNITION_PICTURE)),
-    keep: async (picture) =>
-      photos.keep(await shrink(picture, KEPT_PHOTO).catch(unsaved)).catch(unsaved),
+    forRecognition: (picture) =>
+      decoder.runExclusive(async () =>
+        photos.asUpload(await photos.shrink(picture, RECOGNITION_PICTURE)),
+      ),
+    keep: (picture) =>
+      decoder
+        .runExclusive(async () => photos.keep(await photos.shrink(picture, KEPT_PHOTO)))
+        .catch(unsaved),
     release: (key) => removeUncited([key]),
     sweep: async () => removeUncited(await photos.keptKeys()),
     async source(cacheKey) {
