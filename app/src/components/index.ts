@@ -1,4 +1,4 @@
-export { Button, type Action } from "./buttons/Button.tsx";
+export { Button, type Action, type ButtonProps } from "./buttons/Button.tsx";
 export { Chip, ChipBar } from "./buttons/Chip.tsx";
 export { IconButton, type IconButtonProps } from "./buttons/IconButton.tsx";
 export { Figure } from "./charts/Figure.tsx";

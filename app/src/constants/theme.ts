@@ -65,7 +65,7 @@ export type Space = 0 | 2 | 4 | 8 | 12 | 16 | 24 | 32;
 export const GUTTER = 16;
 export const CARD_GAP = 12;
 export const RADIUS = { xs: 4, sm: 8, md: 12, lg: 16, round: 999 };
-export const TOUCH = { min: 48, main: 56 };
+export const TOUCH = { min: 48, main: 56, thumb: 72 };
 export const MAX_CONTENT_WIDTH = 640;
 export const MOTION_MS = 240;
 

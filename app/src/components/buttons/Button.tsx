@@ -16,18 +16,26 @@ export type Action = {
   onPress(): void;
 };
 
-type ButtonProps = Action & {
+export type ButtonProps = Action & {
+  /** For screen readers, where the label alone doesn't say what it does. */
+  name?: string;
   /** Under the label: what it will act on. */
   caption?: string;
   variant?: "filled" | "tinted" | "plain";
   tone?: Tone;
   compact?: boolean;
+  /** For a gloved thumb. Its words are cut short before they would move it. */
+  large?: boolean;
   /** Shares an `Inline` equally with its neighbours. */
   grow?: boolean;
 };
 
+/** Longer ones are set smaller and wrap, since products often differ only in their last word. */
+const SHORT_LABEL = 18;
+
 export function Button({
   label,
+  name = label,
   icon,
   busy,
   disabled,
@@ -36,15 +44,17 @@ export function Button({
   variant = "filled",
   tone = "primary",
   compact,
+  large,
   grow,
 }: ButtonProps): ReactNode {
   const { ink, tint } = useTheme();
   const backgroundColor = { filled: ink[tone], tinted: tint[tone], plain: "transparent" }[variant];
   const labelTone = variant === "filled" ? "inverse" : tone;
+  const fullSize = large && label.length <= SHORT_LABEL ? "title" : "strong";
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={name}
       accessibilityHint={caption}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -53,6 +63,7 @@ export function Button({
         [
           styles.button,
           (compact || variant === "plain") && styles.compact,
+          large && styles.large,
           grow && styles.grow,
           { backgroundColor },
         ],
@@ -60,17 +71,18 @@ export function Button({
       )}
     >
       {busy && <ActivityIndicator aria-hidden color={ink[labelTone]} />}
-      {!busy && icon && <Icon name={icon} tone={labelTone} size={20} />}
+      {!busy && icon && <Icon name={icon} tone={labelTone} size={large ? 28 : 20} />}
       <View style={styles.words}>
         <Text
-          variant={compact ? "label" : "strong"}
+          variant={compact ? "label" : fullSize}
+          lines={large ? 2 : undefined}
           tone={labelTone}
           align={caption ? "left" : "center"}
         >
           {label}
         </Text>
         {caption ? (
-          <Text variant="caption" tone={labelTone}>
+          <Text variant="caption" tone={labelTone} lines={large ? 1 : undefined}>
             {caption}
           </Text>
         ) : null}
@@ -91,6 +103,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   compact: { minHeight: TOUCH.min, minWidth: TOUCH.min, paddingHorizontal: 12 },
+  large: {
+    minHeight: TOUCH.thumb,
+    paddingHorizontal: 8,
+    paddingVertical: 0,
+    borderRadius: RADIUS.lg,
+  },
   grow: { flex: 1 },
   words: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useThermometer } from "#hooks/useThermometer.ts";
 import type { ThermometerState } from "#services/thermometer/index.ts";
 import type { Shutter } from "../hooks/useShutter.ts";
-import { ThumbButton, type ThumbAction } from "./ThumbButton.tsx";
+import { ThumbButton } from "./ThumbButton.tsx";
 
 type Trouble = "unpaired" | "bluetooth" | "connecting" | "faulty" | "disconnected";
 
@@ -41,7 +41,7 @@ export function CaptureControl({
 }: CaptureControlProps): ReactNode {
   const { t } = useTranslation("temping");
   const trouble = useThermometer(troubleOf);
-  const temp: ThumbAction = trouble
+  const temp: Action = trouble
     ? { label: t("manualEntry"), icon: "pencil", onPress: onManual }
     : {
         label: t("capture"),
@@ -50,7 +50,7 @@ export function CaptureControl({
         disabled: !shutter.ready,
         onPress: shutter.press,
       };
-  const end: ThumbAction | undefined = finish && {
+  const end: Action | undefined = finish && {
     label: t("finish"),
     icon: "flag-checkered",
     onPress: finish.onPress,

@@ -10,7 +10,7 @@ import { useFormat } from "#contexts/LocaleProvider.tsx";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import type { Recognition } from "#services/capture/index.ts";
 import type { Choice } from "../steps.ts";
-import { THUMB_HEIGHT, ThumbButton } from "./ThumbButton.tsx";
+import { ThumbButton } from "./ThumbButton.tsx";
 
 type MatchesProps = {
   recognition: Recognition | null;
@@ -25,7 +25,7 @@ export function Matches({ recognition, ...rest }: MatchesProps): ReactNode {
   const { t } = useTranslation("temping");
   const { ink } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const height = (TOUCH.min + THUMB_HEIGHT) * Math.max(1, Math.sqrt(fontScale)) + GAP;
+  const height = (TOUCH.min + TOUCH.thumb) * Math.max(1, Math.sqrt(fontScale)) + GAP;
 
   return (
     <View

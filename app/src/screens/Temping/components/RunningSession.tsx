@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Screen, Sheet, useSnackbar, type IconButtonProps } from "#components/index.ts";
+import { TOUCH } from "#constants/theme.ts";
 import { useServices } from "#contexts/ServicesProvider.tsx";
 import { useNow } from "#hooks/useNow.ts";
 import { useSessionWords } from "../hooks/useSessionWords.ts";
@@ -19,7 +20,6 @@ import { Pick } from "./Pick.tsx";
 import { ProductGrid } from "./ProductGrid.tsx";
 import { Result } from "./Result.tsx";
 import { SessionProgress } from "./SessionProgress.tsx";
-import { THUMB_HEIGHT } from "./ThumbButton.tsx";
 import { Viewfinder } from "./Viewfinder.tsx";
 
 type RunningSessionProps = { state: SessionState; areaName?: string };
@@ -64,7 +64,7 @@ export function RunningSession({ state, areaName }: RunningSessionProps): ReactN
       toolbar={<SessionProgress state={state} />}
       footer={
         overCamera ? (
-          <View style={{ height: THUMB_HEIGHT }} />
+          <View style={{ height: TOUCH.thumb }} />
         ) : (
           <CaptureControl
             shutter={shutter}
