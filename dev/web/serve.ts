@@ -21,5 +21,12 @@ export async function serveLocally(
 }
 
 export function serveWebBuild(): Promise<Site> {
-  return serveLocally(new Hono().use(serveStatic({ root: WEB_BUILD })));
+  const site = new Hono()
+    // These are named by their contents. Left to guess, Chromium fetches a new build at each launch.
+    .on("GET", ["/_expo/*", "/assets/*"], (context, next) => {
+      context.header("Cache-Control", "max-age=31536000, immutable");
+      return next();
+    })
+    .use(serveStatic({ root: WEB_BUILD }));
+  return serveLocally(site);
 }
