@@ -1,5 +1,4 @@
 import type { Platform } from "@holdline/app/src/platform/index.ts";
-import { openDatabase } from "@holdline/app/src/platform/native/database.ts";
 import { system as realSystem } from "@holdline/app/src/platform/native/system.ts";
 import type { System } from "@holdline/app/src/platform/system.ts";
 import { navigationRef } from "@holdline/app/src/routes.ts";
@@ -14,6 +13,7 @@ import { sampleAlert } from "../push/sampleAlert.ts";
 import { installCamera } from "./camera.ts";
 import { followDevClock } from "./clock.ts";
 import { SERIALS, type PhoneControls, type PhoneDials, type PhoneStatus } from "./controls.ts";
+import { openDatabase } from "./database.ts";
 import { createDocuments } from "./documents.ts";
 import { createKeychain } from "./keychain.ts";
 import { prepareLaunch } from "./launch.ts";
