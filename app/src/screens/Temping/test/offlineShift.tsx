@@ -17,11 +17,9 @@ import { TempingScreen } from "../index.ts";
 
 export { chicken, salsa } from "../../../../../core/src/test/kitchen.ts";
 
-// Its worklets and layout need a phone, so the library ships this for Jest.
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
-}));
+// The test renderer's views have no native handles, which each sheet remarks on.
+const { warn } = console;
+console.warn = (text, ...more) => /scrollable node handle/.test(text) || warn(text, ...more);
 
 const Stack = createNativeStackNavigator();
 const never = () => () => {};
