@@ -22,19 +22,31 @@ const TRIES_BEFORE_DELAY = 5;
 const FIRST_DELAY_SECONDS = 30;
 const LONGEST_DELAY_SECONDS = 15 * 60;
 
-/** The wrong PINs in a row on one device. A right PIN or a manager's password clears them. */
+/** The recent wrong PINs on one device. A manager's password clears them. */
 export type WrongPins = { count: number; lastAt: Instant | null };
 
 export const NO_WRONG_PINS: WrongPins = { count: 0, lastAt: null };
 
+/** A clock that is set back a day mustn't lock the kitchen out for a day. */
+function secondsSince({ lastAt }: WrongPins, now: Instant): number {
+  return lastAt === null ? Infinity : Math.abs(msBetween(lastAt, now)) / SECOND_MS;
+}
+
 /** How long until the next try is allowed; 0 means now. Each further wrong PIN doubles the delay. */
-export function pinWaitSeconds({ count, lastAt }: WrongPins, now: Instant): number {
-  if (lastAt === null || count < TRIES_BEFORE_DELAY) return 0;
+export function pinWaitSeconds(wrong: WrongPins, now: Instant): number {
+  if (wrong.count < TRIES_BEFORE_DELAY) return 0;
   const delay = Math.min(
-    FIRST_DELAY_SECONDS * 2 ** (count - TRIES_BEFORE_DELAY),
+    FIRST_DELAY_SECONDS * 2 ** (wrong.count - TRIES_BEFORE_DELAY),
     LONGEST_DELAY_SECONDS,
   );
-  // A clock that is set back a day mustn't lock the kitchen out for a day.
-  const waited = Math.abs(msBetween(lastAt, now)) / SECOND_MS;
-  return Math.max(0, Math.ceil(delay - waited));
+  return Math.max(0, Math.ceil(delay - secondsSince(wrong, now)));
+}
+
+export function afterWrongPin({ count }: WrongPins, now: Instant): WrongPins {
+  return { count: count + 1, lastAt: now };
+}
+
+/** It forgives only old tries, or crew could guess at a manager's PIN between entries of their own. */
+export function afterRightPin(wrong: WrongPins, now: Instant): WrongPins {
+  return secondsSince(wrong, now) < LONGEST_DELAY_SECONDS ? wrong : NO_WRONG_PINS;
 }

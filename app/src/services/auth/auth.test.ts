@@ -148,6 +148,8 @@ describe("a shared device", () => {
     expect(await wait()).toBeLessThanOrEqual(30);
 
     server.clock.set(new Date(Date.parse(server.clock.now()) + 31 * SECOND_MS).toISOString());
+    // Her own PIN doesn't buy her more guesses.
+    expect(await tryPin(ana.pin)).toBeUndefined();
     expect((await tryPin("0000")).reason).toBe("wrong_pin");
     expect(await wait()).toBeGreaterThan(30);
 

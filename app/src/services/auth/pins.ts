@@ -1,4 +1,6 @@
 import {
+  afterRightPin,
+  afterWrongPin,
   hashPin,
   NO_WRONG_PINS,
   pinWaitSeconds,
@@ -30,17 +32,14 @@ async function withDelays<Result>(
   const { wrongPins } = vault.store.getState();
   const retryAfterSeconds = pinWaitSeconds(wrongPins ?? NO_WRONG_PINS, clock.now());
   if (retryAfterSeconds > 0) throw new AppError("pin_locked", { details: { retryAfterSeconds } });
+  const note = (after: typeof afterRightPin) =>
+    vault.update("wrongPins", (wrong) => after(wrong ?? NO_WRONG_PINS, clock.now()));
   try {
     const result = await check();
-    await vault.update("wrongPins", () => null);
+    await note(afterRightPin);
     return result;
   } catch (error) {
-    if (hasReason(error, "wrong_pin")) {
-      await vault.update("wrongPins", (wrong) => ({
-        count: (wrong?.count ?? 0) + 1,
-        lastAt: clock.now(),
-      }));
-    }
+    if (hasReason(error, "wrong_pin")) await note(afterWrongPin);
     throw error;
   }
 }

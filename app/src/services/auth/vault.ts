@@ -15,7 +15,7 @@ const secretsSchema = z.object({
     .partial({ token: true, refreshToken: true })
     .extend({ chosenRestaurantId: idSchema.nullish() })
     .nullable(),
-  wrongPins: z.object({ count: z.int(), lastAt: instantSchema }).nullable(),
+  wrongPins: z.object({ count: z.int(), lastAt: instantSchema.nullable() }).nullable(),
 });
 export type Secrets = z.infer<typeof secretsSchema>;
 

@@ -1,4 +1,4 @@
-import { hashPin, NO_WRONG_PINS, pinWaitSeconds, type SignIn } from "@holdline/core";
+import { afterRightPin, afterWrongPin, hashPin, pinWaitSeconds, type SignIn } from "@holdline/core";
 import { beginSignIn } from "#features/accounts/signIns.ts";
 import type { Tokens } from "#features/accounts/tokens.ts";
 import { ApiError } from "#http/ApiError.ts";
@@ -20,9 +20,9 @@ export async function signInWithPin(
 
     const typedHash = hashPin(pin, link.pinSalt);
     const userId = link.roster.find(({ pinHash }) => pinHash === typedHash)?.userId;
-    if (!userId) return saveWrongPins(tx, deviceId, { count: wrong.count + 1, lastAt: now });
+    if (!userId) return saveWrongPins(tx, deviceId, afterWrongPin(wrong, now));
 
-    await saveWrongPins(tx, deviceId, NO_WRONG_PINS);
+    await saveWrongPins(tx, deviceId, afterRightPin(wrong, now));
     const who = { userId, deviceId, method: "pin" as const, onlyRestaurantId: link.restaurantId };
     return beginSignIn(tx, tokens, who, now);
   });

@@ -117,7 +117,17 @@ describe("a PIN", () => {
 
     passMinutes(1);
     expect((await signInWithPin(device, "1234")).id).toBe(crew.id);
-    expect(await reasonsForWrongPins(device, 2)).toEqual(["wrong_pin", "wrong_pin"]);
+  });
+
+  test.each([
+    [14, ["pin_locked", "wrong_pin"]],
+    [15, ["wrong_pin", "wrong_pin"]],
+  ])("that is right forgives only old guesses: after %i minutes, %j", async (minutes, reasons) => {
+    const { device } = await kitchenWithCrew();
+    await reasonsForWrongPins(device, 4);
+    passMinutes(minutes);
+    await signInWithPin(device, "1234");
+    expect(await reasonsForWrongPins(device, 2)).toEqual(reasons);
   });
 
   test("stops waiting after a manager's password on that device, and nobody else's", async () => {
