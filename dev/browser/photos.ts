@@ -1,3 +1,4 @@
+import { forgetDownloads } from "@holdline/app/src/platform/native/downloads.ts";
 import { photoKeyFor } from "@holdline/app/src/platform/native/photoKey.ts";
 import { shrink } from "@holdline/app/src/platform/native/shrink.ts";
 import type { Photos, Picture } from "@holdline/app/src/platform/photos.ts";
@@ -17,6 +18,7 @@ export async function createPhotos(dials: StoreApi<PhoneDials>): Promise<Photos>
 
   return {
     shrink,
+    forgetDownloads,
     asUpload: blobOf,
     keptUpload: kept,
     async keep(picture) {

@@ -61,5 +61,6 @@ export function createPhotos(container: () => string, isDiskFull: () => boolean)
     keptUri: async (key) => keptUri(key),
     keptKeys: async () => (existsSync(folder()) ? readdirSync(folder()) : []),
     remove: async (key) => rmSync(pathOf(key), { force: true }),
+    forgetDownloads: async () => true,
   };
 }

@@ -2,7 +2,6 @@ import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useIdleLock } from "#hooks/useIdleLock.ts";
-import { usePhotoCacheWipe } from "#hooks/usePhotoCacheWipe.ts";
 import { usePlatform } from "./ServicesProvider.tsx";
 
 // A request is always tried, so that being offline shows as such and not as endless loading.
@@ -29,8 +28,6 @@ export function PersonProvider({ children }: { children: ReactNode }): ReactNode
       }),
     [network, client],
   );
-
-  usePhotoCacheWipe();
 
   return (
     <QueryClientProvider client={client}>

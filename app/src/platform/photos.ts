@@ -18,4 +18,6 @@ export type Photos = {
   keptUri(key: string): Promise<string | null>;
   keptKeys(): Promise<string[]>;
   remove(key: string): Promise<void>;
+  /** Empties the cache of the server's photos. False where it can't, as in Android's background. */
+  forgetDownloads(): Promise<boolean>;
 };

@@ -8,6 +8,7 @@ import { createAuth, type Auth } from "./auth/auth.ts";
 import { openVault } from "./auth/vault.ts";
 import { createCapture, type CaptureService } from "./capture/index.ts";
 import { createClock, type AppClock } from "./clock/clock.ts";
+import { guardDownloads } from "./log/downloads.ts";
 import { createLog, type Log } from "./log/log.ts";
 import { createLogbook } from "./log/logbook.ts";
 import { createLogPhotos, type LogPhotos } from "./log/photos.ts";
@@ -74,6 +75,7 @@ export async function createServices(platform: ServicePlatform): Promise<Service
   const thermometer = createThermometer({ platform, clock, recordPairing: log.recordPairing });
   const photos = createLogPhotos(platform, db, auth);
   const alerts = createAlerts({ platform, api, db, clock, auth, log, preferences, sync });
+  guardDownloads(platform.photos, db, auth);
   await bestEffort(photos.sweep());
 
   let stopWatching: Cancel | undefined;

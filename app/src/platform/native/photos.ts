@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { UploadPart } from "../network.ts";
 import type { Photos } from "../photos.ts";
+import { forgetDownloads } from "./downloads.ts";
 import { photoKeyFor } from "./photoKey.ts";
 import { shrink } from "./shrink.ts";
 
@@ -19,6 +20,7 @@ function toUpload({ uri }: { uri: string }): UploadPart {
 
 export const photos: Photos = {
   shrink,
+  forgetDownloads,
   asUpload: async (picture) => toUpload(picture),
   async keep({ uri }) {
     const source = new File(uri);

@@ -196,19 +196,25 @@ describe("nobody is nagged", () => {
   });
 });
 
-test("a manager's notifications leave a shared device with them, and its reminder stays", async () => {
-  const { restaurant, phone } = await onShift();
-  const areas = [{ timesOfDay: ["10:46"], graceMin: 5 }];
-  await openRestaurant(server, { name: "Elsewhere", manager: restaurant.manager, areas });
-  await phone.services.auth.linkDevice();
-  await server.setClock(at("11:00"));
-  await phone.services.alerts.catchUp();
-  expect(shown(phone).sort()).toEqual(["10:46 AM session missed", "11:00 AM session due"]);
+test.each([
+  ["they sign out", (phone) => phone.services.auth.signOut()],
+  ["the app is killed", (phone) => phone.launch("background")],
+])(
+  "a shared device keeps only its reminder of a manager's notifications when %s",
+  async (_, leave) => {
+    const { restaurant, phone } = await onShift();
+    const areas = [{ timesOfDay: ["10:46"], graceMin: 5 }];
+    await openRestaurant(server, { name: "Elsewhere", manager: restaurant.manager, areas });
+    await phone.services.auth.linkDevice();
+    await server.setClock(at("11:00"));
+    await phone.services.alerts.catchUp();
+    expect(shown(phone).sort()).toEqual(["10:46 AM session missed", "11:00 AM session due"]);
 
-  await phone.services.auth.signOut();
-  await phone.services.alerts.catchUp();
-  expect(shown(phone)).toEqual(["11:00 AM session due"]);
-});
+    await leave(phone);
+    await phone.services.alerts.catchUp();
+    expect(shown(phone)).toEqual(["11:00 AM session due"]);
+  },
+);
 
 test("the inbox can be read on a full disk", async () => {
   const { phone } = await onShift();

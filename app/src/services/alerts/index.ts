@@ -115,11 +115,14 @@ export function createAlerts(parts: AlertParts): Alerts {
   function follow(state: AuthState, before: AuthState): void {
     const deviceId = listeningDevice(state);
     if (deviceId !== listeningDevice(before)) register(deviceId);
-    if (!deviceId || (before.person && !state.person))
-      void bestEffort(notifier.clear(state.link?.restaurantId));
     if (deviceId) refreshShift();
     else void bestEffort(inbox.forget());
   }
+
+  auth.follow(({ person, link }, before) => {
+    if (!person && (before.person || (before.link && !link)))
+      void bestEffort(notifier.clear(link?.restaurantId));
+  });
 
   return {
     store: plan.store,

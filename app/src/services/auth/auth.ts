@@ -13,6 +13,8 @@ type Form<Route extends "signUp" | "signIn" | "resetPassword"> = z.input<Endpoin
 
 export type Auth = Credentials & {
   store: StoreApi<AuthState>;
+  /** Like the store's `subscribe`, but first tells of the change since the app last ran. */
+  follow(listener: (state: AuthState, before: AuthState) => void): void;
   signUp(form: Form<"signUp">): Promise<void>;
   signIn(form: Form<"signIn">): Promise<void>;
   resetPassword(form: Form<"resetPassword">): Promise<void>;
@@ -36,6 +38,7 @@ export type AuthParts = { api: Api; vault: Vault; clock: Clock; deviceName: stri
 export async function createAuth(parts: AuthParts): Promise<Auth> {
   const { api, vault, deviceName } = parts;
   const secrets = vault.store.getState;
+  const lastRun = stateOf(secrets());
   // Nobody can tell who has picked a shared device up since it was last running.
   if (secrets().link) await vault.update("signIn", () => null);
 
@@ -97,6 +100,10 @@ export async function createAuth(parts: AuthParts): Promise<Auth> {
   return {
     ...createCredentials(parts, () => offlinePin),
     store,
+    follow(listener) {
+      listener(store.getState(), lastRun);
+      store.subscribe(listener);
+    },
     checkIn,
     refresh,
     signUp: async (form) => admit(await api.signUp(onThisDevice(form))),

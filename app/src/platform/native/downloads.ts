@@ -1,0 +1,6 @@
+import { Image } from "expo-image";
+
+export async function forgetDownloads(): Promise<boolean> {
+  await Image.clearMemoryCache();
+  return Image.clearDiskCache();
+}
