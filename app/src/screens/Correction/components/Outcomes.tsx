@@ -14,6 +14,7 @@ export function Outcomes({ correction, onRetemp }: OutcomesProps): ReactNode {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const { reading, nextAttempt, asksAboutBatch, discardAdvised } = correction;
+  const riddance = reading.rule.kind === "refuse" ? "refuse" : "discard";
   const discardLeads = !nextAttempt || (discardAdvised && nextAttempt.kind !== "second_look");
 
   return (
@@ -21,7 +22,7 @@ export function Outcomes({ correction, onRetemp }: OutcomesProps): ReactNode {
       {isUnresolved(correction) ? (
         <Inline align="stretch">
           <Button
-            label={t("discard.action")}
+            label={t(`${riddance}.action`)}
             icon="delete-outline"
             tone="danger"
             variant={discardLeads ? "filled" : "tinted"}
@@ -44,9 +45,9 @@ export function Outcomes({ correction, onRetemp }: OutcomesProps): ReactNode {
       )}
       <ConfirmSheet
         open={asking}
-        title={t("discard.title", { product: reading.productName })}
-        text={t(reading.rule.kind === "refuse" ? "discard.refusedText" : "discard.text")}
-        confirmLabel={t("discard.confirm")}
+        title={t(`${riddance}.title`, { product: reading.productName })}
+        text={t(`${riddance}.text`)}
+        confirmLabel={t(`${riddance}.confirm`)}
         onConfirm={() =>
           log.record({ kind: "discard", sessionId: reading.sessionId, readingId: reading.id })
         }
