@@ -107,6 +107,11 @@ test("a linked device takes a crew PIN, and returns to the PIN pad when idle", a
     await page.clock.fastForward("02:00");
     await openTab(page, tab);
   }
+  await press(page, /^Support/);
+  for (const typed of ["The thermometer", "The thermometer won't pair"]) {
+    await page.clock.fastForward("02:00");
+    await page.getByRole("textbox").fill(typed);
+  }
   await page.clock.fastForward("03:00");
   await expect(page.getByText("Enter your PIN")).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useIdleLock } from "#hooks/useIdleLock.ts";
+import { InUseContext } from "./InUseContext.ts";
 import { usePlatform } from "./ServicesProvider.tsx";
 
 // A request is always tried, so that being offline shows as such and not as endless loading.
@@ -10,7 +11,7 @@ const TRY_ONCE = { networkMode: "always", retry: false } as const;
 /** Holds what must not outlive one person's sign-in. Its key is the person's id. */
 export function PersonProvider({ children }: { children: ReactNode }): ReactNode {
   const { network, system } = usePlatform();
-  const noteTouch = useIdleLock();
+  const noteUse = useIdleLock();
   const [client] = useState(
     () => new QueryClient({ defaultOptions: { queries: TRY_ONCE, mutations: TRY_ONCE } }),
   );
@@ -34,11 +35,11 @@ export function PersonProvider({ children }: { children: ReactNode }): ReactNode
       <View
         style={{ flex: 1 }}
         onStartShouldSetResponderCapture={() => {
-          noteTouch();
+          noteUse();
           return false;
         }}
       >
-        {children}
+        <InUseContext value={noteUse}>{children}</InUseContext>
       </View>
     </QueryClientProvider>
   );

@@ -7,7 +7,7 @@ import { useAuth } from "./useAuth.ts";
 
 export const IDLE_MS = 3 * MINUTE_MS;
 
-/** Sends an idle shared device back to its PIN pad. Gives the function to call on each touch. */
+/** Sends an idle shared device back to its PIN pad. Gives the function to call on each use. */
 export function useIdleLock(): () => void {
   const { auth, thermometer } = useServices();
   const { system } = usePlatform();

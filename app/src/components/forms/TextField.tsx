@@ -11,6 +11,7 @@ import {
 } from "react-native";
 import type { IconName } from "#constants/icons.ts";
 import { RADIUS, TOUCH, TYPE } from "#constants/theme.ts";
+import { InUseContext } from "#contexts/InUseContext.ts";
 import { useTheme } from "#contexts/ThemeProvider.tsx";
 import type { IconButtonProps } from "../buttons/IconButton.tsx";
 import { pressable } from "../buttons/pressable.ts";
@@ -80,6 +81,7 @@ export function Input({
   const { ink, scheme, surface } = useTheme();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const noteUse = use(InUseContext);
   const Control = use(SheetContext) ? BottomSheetTextInput : TextInput;
 
   const secret = kind === "password" || kind === "newPassword" || kind === "secret";
@@ -107,6 +109,7 @@ export function Input({
         keyboardAppearance={scheme}
         placeholderTextColor={ink.muted}
         cursorColor={ink.primary}
+        onChange={noteUse}
         onChangeText={onChange}
         onSubmitEditing={() => onSubmit?.()}
         onFocus={() => setFocused(true)}
