@@ -51,6 +51,7 @@ export type PhoneControls = {
   signInAs(login: { email: string; password: string }): Promise<void>;
   /** Goes straight to a screen, for the screenshot tour. Tests tap their way there. */
   openScreen(route: { name: string; params?: object }): void;
+  currentScreen(): string | undefined;
   /**
    * The app learns its clock's offset from each answer, so none may arrive while only one of the
    * two clocks has moved. Requests wait from here until `finishTimeTravel`.

@@ -128,6 +128,7 @@ export async function createBrowserPhone(): Promise<{
       }
       navigationRef.dispatch({ type: "NAVIGATE", payload: { ...route, pop: true } });
     },
+    currentScreen: () => navigationRef.getCurrentRoute()?.name,
     async beginTimeTravel(to) {
       await network.hold();
       clock.jumpAhead(to);

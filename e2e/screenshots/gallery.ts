@@ -3,7 +3,7 @@ import path from "node:path";
 
 export const GALLERY = path.resolve(import.meta.dirname, "../../screenshots");
 
-/** One page with a row for each scene. Files are named `scene.project.png`. */
+/** One page with a row for each scene. Files are named `scene.width-theme-language.png`. */
 export default async function writeGallery() {
   const files = (await readdir(GALLERY)).filter((name) => name.endsWith(".png"));
   const rows = [...new Set(files.map((name) => name.split(".")[0]))].map((scene) => {

@@ -5,12 +5,20 @@ import type { Page } from "@playwright/test";
 import { expect, test, type Phone } from "../support/index.ts";
 import { flawsOn } from "./flaws.ts";
 import { GALLERY } from "./gallery.ts";
+import { noteVisit } from "./visits.ts";
 
 const TABS = ["Home", "Logs", "Reports", "Alerts", "Settings"];
+const TABLET = { width: 820, height: 1180 };
 
+/** Photographs and audits the page at its present size, in light and in dark. */
 export async function photograph(page: Page, scene: string) {
-  await page.screenshot({ path: path.join(GALLERY, `${scene}.${test.info().project.name}.png`) });
-  expect.soft(await flawsOn(page), scene).toEqual([]);
+  for (const colorScheme of ["light", "dark"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(MOTION_MS);
+    const name = `${scene}.${page.viewportSize().width}-${colorScheme}-${test.info().project.name}`;
+    await page.screenshot({ path: path.join(GALLERY, `${name}.png`) });
+    expect.soft(await flawsOn(page), name).toEqual([]);
+  }
 }
 
 /** Leads a phone from screen to screen in the project's language. Controls go by translation key. */
@@ -20,11 +28,22 @@ export function guide({ page, controls }: Phone) {
   const button = (key, blanks?) => named(t(key, blanks));
   const tap = (key, blanks?) => button(key, blanks).click();
 
+  async function resize(size) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(MOTION_MS);
+  }
+
+  /** One walk serves both sizes: the phone becomes a tablet for a moment at each stop. */
   async function shoot(scene) {
     await page.waitForTimeout(MOTION_MS);
     await expect(page.getByRole("progressbar", { name: t("loading") })).toHaveCount(0);
-    await page.waitForTimeout(2 * MOTION_MS);
+    await page.waitForTimeout(MOTION_MS);
+    await noteVisit(await controls.currentScreen());
     await photograph(page, scene);
+    const phoneSize = page.viewportSize();
+    await resize(TABLET);
+    await photograph(page, scene);
+    await resize(phoneSize);
   }
 
   async function open(screen, params?) {
