@@ -1,6 +1,7 @@
 import type { Database, Transaction } from "./database.ts";
 
-const TRANSACTIONS_AT_ONCE = 3;
+/** Half the pool, so that other requests always find a connection. */
+const TRANSACTIONS_AT_ONCE = 5;
 const LARGEST_GROUP = 32;
 
 /**
