@@ -1,4 +1,4 @@
-import { addMember, openRestaurant, warmUpRecognition } from "@holdline/dev/server/fixtures.ts";
+import { addMember, openRestaurant } from "@holdline/dev/server/fixtures.ts";
 import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
 import { press } from "./support/gestures.ts";
 import { expect, SERIALS, test } from "./support/index.ts";
@@ -14,7 +14,6 @@ test("acceptance 2: a capture at 140 °F is saved with its photo and shows a gre
   openPhone,
 }) => {
   const restaurant = await openRestaurant(server, LINE);
-  await warmUpRecognition(server, restaurant.manager);
   const phone = await openPhone({ paired: true });
   const { tap, capture, aimAt, card, list, matches, text, area } = crewOn(phone);
   await phone.signIn(await addMember(restaurant, "crew"));
@@ -61,7 +60,6 @@ test("matches move nothing as they arrive, and a late answer changes no choice",
   openPhone,
 }) => {
   const restaurant = await openRestaurant(server, LINE);
-  await warmUpRecognition(server, restaurant.manager);
   const phone = await openPhone({ paired: true });
   const { tap, capture, aimAt, button, list, card, matches } = crewOn(phone);
   const held: (() => void)[] = [];

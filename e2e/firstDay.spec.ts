@@ -1,4 +1,3 @@
-import { warmUpRecognition } from "@holdline/dev/server/fixtures.ts";
 import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
 import { fillIn, finishSheet, openTab } from "./support/gestures.ts";
 import { expect, SERIALS, test } from "./support/index.ts";
@@ -46,7 +45,6 @@ test("acceptance 1: a new manager sets up the hot line, and Home shows its 11:00
     await expect(text(`Serial number ${SERIALS.blueTherm}`)).toBeVisible();
     await tap("Back");
 
-    await warmUpRecognition(server, login);
     await tap("Start session");
     await aimAt("poultry-leg");
     await capture(140);

@@ -1,6 +1,5 @@
 import { DEMO_FOODS } from "@holdline/dev/demo/demoFoods.ts";
 import { DEMO_PEOPLE } from "@holdline/dev/demo/logins.ts";
-import { warmUpRecognition } from "@holdline/dev/server/fixtures.ts";
 import { DEFAULT_MODEL_FOLDER } from "@holdline/server/features/recognition/model/files.ts";
 import { test } from "../support/index.ts";
 import { crewOn } from "../support/kitchen.ts";
@@ -11,7 +10,6 @@ test.use({ serverOptions: { ...FRIDAY_LUNCH, modelFolder: DEFAULT_MODEL_FOLDER }
 
 test("a session on the hot line", async ({ server, openPhone, clock }) => {
   const { sessionId } = await openDemo(server);
-  await warmUpRecognition(server, DEMO_PEOPLE.manager);
   const [chicken, fries, burgers, pizza] = DEMO_FOODS;
   const phone = await openPhone({ paired: true });
   const { page, controls } = phone;
