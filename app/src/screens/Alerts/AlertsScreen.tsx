@@ -40,9 +40,11 @@ export function AlertsScreen({ route }: ScreenProps<AlertsParams>): ReactNode {
         }
         empty={
           <QueryView query={inbox}>
-            {() => (
-              <EmptyCard icon="bell-outline" title={t("empty.title")} text={t("empty.text")} />
-            )}
+            {() =>
+              !inbox.error && (
+                <EmptyCard icon="bell-outline" title={t("empty.title")} text={t("empty.text")} />
+              )
+            }
           </QueryView>
         }
         onEndReached={inbox.loadMore}

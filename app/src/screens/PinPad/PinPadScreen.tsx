@@ -11,6 +11,8 @@ import { UnsentBanner } from "#screens/SignIn/index.ts";
 
 /** On a shorter screen the logo would push the last row of keys out of sight. */
 const ROOM_FOR_LOGO = 840;
+/** A phone's keys stay under the thumb. A tablet stands on a counter, and has them in the middle. */
+const TABLET_HEIGHT = 1000;
 
 export function PinPadScreen(): ReactNode {
   const { t } = useTranslation("account");
@@ -44,6 +46,7 @@ export function PinPadScreen(): ReactNode {
         </Stack>
       )}
       <PinKeypad length={PIN_LENGTH} onComplete={auth.signInWithPin} />
+      {height >= TABLET_HEIGHT && <Stack grow />}
     </Screen>
   );
 }

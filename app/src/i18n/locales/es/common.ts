@@ -39,7 +39,7 @@ export const common: typeof en = {
     hot: "Caliente",
   },
   verdict: {
-    inRange: "Dentro del rango",
+    inRange: "En rango",
     outOfRange: "Fuera de rango",
   },
   limits: {

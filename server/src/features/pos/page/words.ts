@@ -55,7 +55,7 @@ const es: Words = {
   result: "Resultado",
   by: "Por",
   manual: "Manual",
-  inRange: "Dentro del rango",
+  inRange: "En rango",
   outOfRange: "Fuera de rango",
   corrected: "Corregido",
   discarded: "Desechado",
