@@ -49,12 +49,11 @@ test("a piece that fails is undone alone, whether its code or its SQL failed", a
   expect(await counts()).toEqual([1, 0, 0, 1, 0, 0, 0, 0]);
 });
 
-test("a row that is locked elsewhere holds up no later piece, however many wait for it", async () => {
+test("a row that is locked elsewhere holds up no other key, however many wait for it", async () => {
   let heldUp;
   await db.transaction(async (tx) => {
     await countUp(tx, "a");
     heldUp = countAll(Array(20).fill("a"));
-    await db.run("select");
     await countAll(["b"]);
   });
   await heldUp;

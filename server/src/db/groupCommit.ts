@@ -16,6 +16,8 @@ export type GroupCommit = <Result>(
 
 type Piece = {
   key: string;
+  /** Its group failed, and any one of them may have been the cause. */
+  alone: boolean;
   work(tx: Transaction): Promise<void>;
   reject(error: unknown): void;
 };
@@ -29,22 +31,28 @@ export function createGroupCommit(db: Database): GroupCommit {
   function takeGroup(): Piece[] {
     const group: Piece[] = [];
     for (const piece of waiting) {
-      if (busyKeys.has(piece.key)) continue;
+      if (busyKeys.has(piece.key) || (piece.alone && group.length > 0)) continue;
       busyKeys.add(piece.key);
       waiting.delete(piece);
-      if (group.push(piece) === LARGEST_GROUP) break;
+      if (group.push(piece) === LARGEST_GROUP || piece.alone) break;
     }
     // Servers that lock in one order can't deadlock.
     return group.sort((one, other) => (one.key < other.key ? -1 : 1));
   }
 
   async function commit(group: Piece[]): Promise<void> {
+    const shared = group.length > 1;
     try {
-      await db.transaction((tx) => Promise.all(group.map(({ work }) => work(tx))));
+      await db.transaction(async (tx) => {
+        // One row that is locked for long mustn't hold up the rest.
+        if (shared) await tx.send("set local lock_timeout = '500ms'");
+        await Promise.all(group.map(({ work }) => work(tx)));
+      });
     } catch (error) {
-      // One piece's failure mustn't be the others'.
-      if (group.length > 1) await Promise.all(group.map((piece) => commit([piece])));
-      else group[0]?.reject(error);
+      for (const piece of group) {
+        if (shared) enqueue({ ...piece, alone: true });
+        else piece.reject(error);
+      }
     }
   }
 
@@ -58,14 +66,19 @@ export function createGroupCommit(db: Database): GroupCommit {
     running--;
   }
 
+  function enqueue(piece: Piece): void {
+    waiting.add(piece);
+    // Requests that arrived together are read in one turn of the event loop.
+    setImmediate(drain);
+  }
+
   return (key, work) =>
-    new Promise((resolve, reject) => {
-      waiting.add({
+    new Promise((resolve, reject) =>
+      enqueue({
         key,
+        alone: false,
         work: (tx) => work(tx).then((result) => tx.afterCommit(() => resolve(result))),
         reject,
-      });
-      // Requests that arrived together are read in one turn of the event loop.
-      setImmediate(drain);
-    });
+      }),
+    );
 }
