@@ -116,12 +116,11 @@ export function createAlerts(parts: AlertParts): Alerts {
     const deviceId = listeningDevice(state);
     if (deviceId !== listeningDevice(before)) register(deviceId);
     if (deviceId) refreshShift();
-    else void bestEffort(inbox.forget());
   }
 
   auth.follow(({ person, link }, before) => {
     if (!person && (before.person || (before.link && !link)))
-      void bestEffort(notifier.clear(link?.restaurantId));
+      void Promise.allSettled([notifier.clear(link?.restaurantId), inbox.forget()]);
   });
 
   return {

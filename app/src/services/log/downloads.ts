@@ -16,8 +16,9 @@ export function guardDownloads(photos: Photos, db: Database, auth: Auth): void {
     const visible = visibleRestaurantIds(state);
     const lostOne = visibleRestaurantIds(before).some((id) => !visible.includes(id));
     return db.use(async ({ values }) => {
-      if (lostOne || (await values.get(WIPE_OWED, z.boolean())))
-        await values.set(WIPE_OWED, !(await photos.forgetDownloads()));
+      if (!lostOne && !(await values.get(WIPE_OWED, z.boolean()))) return;
+      await bestEffort(values.set(WIPE_OWED, true));
+      if (await photos.forgetDownloads()) await values.set(WIPE_OWED, false);
     });
   }
   auth.follow((state, before) => void bestEffort(wipeIfOwed(state, before)));
