@@ -37,10 +37,12 @@ export async function closeCallBack(
 
 export async function callBackPage(sql: Sql, page: number): Promise<SupportPage<CallBack>> {
   const rows = await sql.rows<CallBack>(
-    `select id, name, phone, note, locale, requested_at, closed_at,
-       (select name from users where id = request.closed_by) as closed_by,
-       (select ${CUSTOMER} from users where users.id = request.user_id) as customer
-     from call_backs request order by closed_at desc, requested_at, id ${NUMBERED_PAGE}`,
+    `select request.id, request.name, phone, note, request.locale, requested_at, closed_at,
+       closer.name as closed_by, case when users.id is not null then ${CUSTOMER} end as customer
+     from call_backs request
+     left join users on users.id = request.user_id
+     left join users closer on closer.id = request.closed_by
+     order by closed_at desc, requested_at, request.id ${NUMBERED_PAGE}`,
     [page],
   );
   const { waiting } = await sql.one<{ waiting: number }>(
