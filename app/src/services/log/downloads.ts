@@ -12,14 +12,14 @@ const WIPE_OWED = "downloads to forget";
  * one person to the next, so that the product list has its thumbnails inside the cooler.
  */
 export function guardDownloads(photos: Photos, db: Database, auth: Auth): void {
-  function wipeIfOwed(state: AuthState, before: AuthState): Promise<void> {
+  const noteOwed = (owed: boolean) => db.use(({ values }) => values.set(WIPE_OWED, owed));
+
+  async function wipeIfOwed(state: AuthState, before: AuthState): Promise<void> {
     const visible = visibleRestaurantIds(state);
     const lostOne = visibleRestaurantIds(before).some((id) => !visible.includes(id));
-    return db.use(async ({ values }) => {
-      if (!lostOne && !(await values.get(WIPE_OWED, z.boolean()))) return;
-      await bestEffort(values.set(WIPE_OWED, true));
-      if (await photos.forgetDownloads()) await values.set(WIPE_OWED, false);
-    });
+    if (lostOne) await bestEffort(noteOwed(true));
+    else if (!(await db.use(({ values }) => values.get(WIPE_OWED, z.boolean())))) return;
+    if (await photos.forgetDownloads()) await noteOwed(false);
   }
   auth.follow((state, before) => void bestEffort(wipeIfOwed(state, before)));
 }
